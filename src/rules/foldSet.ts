@@ -1,0 +1,105 @@
+import type {SetEvent} from 'types/events';
+import type {Match, MatchRules, SetScoring} from 'types/match';
+import type {Rally} from 'types/rally';
+import type {SetLog} from 'types/set';
+import type {LogEntry, SetSnapshot, SetState} from 'types/state';
+
+import {applyLiberoChange} from './libero';
+import {awardPoint, findSetWinner, getSetScoring} from './scoring';
+import {alignWithRally, applyTappedServe} from './serving';
+import {applySideChange} from './sides';
+import {applySubstitution} from './substitutions';
+import {applyTimeout} from './timeouts';
+
+function createInitialSnapshot(
+  set: SetLog,
+  {startingScore}: SetScoring,
+): SetSnapshot {
+  return {
+    usScore: startingScore,
+    themScore: startingScore,
+    servingTeam: set.firstServer,
+    rotation: set.startRotation,
+    lineup: set.lineup,
+    activeLiberoId: set.liberoIds[0] ?? null,
+    liberoForIds: set.liberoForIds,
+    liberoServingSlot: null,
+    liberoHoldsServe: false,
+    substitutions: [],
+    timeoutCounts: {us: 0, them: 0},
+    ourSide: set.ourSide,
+    rallySeq: 0,
+  };
+}
+
+function applyRally(
+  snapshot: SetSnapshot,
+  rally: Rally,
+  set: SetLog,
+  rules: MatchRules,
+): SetSnapshot {
+  const served = applyTappedServe(
+    alignWithRally(snapshot, rally),
+    rally,
+    set,
+    rules,
+  );
+  const next =
+    rally.pointTo === null ? {...served} : awardPoint(served, rally.pointTo);
+  next.rallySeq += 1;
+  return next;
+}
+
+function applyEvent(
+  snapshot: SetSnapshot,
+  event: SetEvent,
+  set: SetLog,
+  rules: MatchRules,
+): SetSnapshot {
+  switch (event.type) {
+    case 'rally':
+      return applyRally(snapshot, event, set, rules);
+    case 'barePoint':
+      return awardPoint(snapshot, event.pointTo);
+    case 'substitution':
+      return applySubstitution(snapshot, event);
+    case 'timeout':
+      return applyTimeout(snapshot, event.team);
+    case 'liberoChange':
+      // A corrected line-up can have removed this libero from the set.
+      return set.liberoIds.includes(event.liberoId)
+        ? applyLiberoChange(snapshot, event, rules)
+        : snapshot;
+    case 'rotationFix':
+      return {
+        ...snapshot,
+        rotation: event.rotation,
+        servingTeam: event.servingTeam,
+      };
+    case 'scoreAdjustment': {
+      const {usScore, themScore, rotation, servingTeam} = event;
+      return {...snapshot, usScore, themScore, rotation, servingTeam};
+    }
+    case 'setEnd':
+      return snapshot;
+  }
+}
+
+export function foldSet(set: SetLog, match: Match): SetState {
+  const scoring = getSetScoring(match, set.index);
+  const entries: LogEntry[] = [];
+  let current = createInitialSnapshot(set, scoring);
+  for (const event of set.events) {
+    const after = applySideChange(
+      applyEvent(current, event, set, match.rules),
+      set,
+      match,
+    );
+    entries.push({event, before: current, after});
+    current = after;
+  }
+  const manualEnd = set.events.find(event => event.type === 'setEnd');
+  const winner = manualEnd ? manualEnd.winner : findSetWinner(current, scoring);
+  const status = manualEnd || winner ? 'final' : 'live';
+  return {log: set, scoring, entries, current, status, winner};
+}

@@ -1,0 +1,149 @@
+import type {LiberoChange} from 'types/events';
+import type {MatchRules} from 'types/match';
+import type {Refusal} from 'types/refusal';
+import type {SetSnapshot} from 'types/state';
+
+import {
+  getPlayerInZone,
+  getSlotInZone,
+  getZoneOfSlot,
+  isFrontRowZone,
+  SERVING_ZONE,
+} from './rotation';
+
+/** True when a libero may serve from the slot that is now in zone 1. */
+export function mayLiberoServe(
+  snapshot: SetSnapshot,
+  rules: MatchRules,
+): boolean {
+  const {liberoServingSlot, rotation} = snapshot;
+  return (
+    rules.liberoServes &&
+    (liberoServingSlot === null ||
+      liberoServingSlot === getSlotInZone(rotation, SERVING_ZONE))
+  );
+}
+
+/** Who serves for us in the snapshot's rotation: whoever last served from that slot and is still in it. */
+export function getServerId(snapshot: SetSnapshot): string {
+  const {
+    activeLiberoId,
+    liberoHoldsServe,
+    liberoServingSlot,
+    lineup,
+    rotation,
+  } = snapshot;
+  if (
+    activeLiberoId !== null &&
+    liberoHoldsServe &&
+    liberoServingSlot === getSlotInZone(rotation, SERVING_ZONE)
+  ) {
+    return activeLiberoId;
+  }
+  return getPlayerInZone(lineup, rotation, SERVING_ZONE);
+}
+
+function isInBackRow(
+  {lineup, rotation}: SetSnapshot,
+  playerId: string,
+): boolean {
+  const slot = lineup.indexOf(playerId);
+  return slot >= 0 && !isFrontRowZone(getZoneOfSlot(rotation, slot));
+}
+
+function isDueToServe(snapshot: SetSnapshot, playerId: string): boolean {
+  return (
+    snapshot.servingTeam === 'us' &&
+    playerId ===
+      getPlayerInZone(snapshot.lineup, snapshot.rotation, SERVING_ZONE)
+  );
+}
+
+/**
+ * The player whom the libero is replacing, or null while she is off court.
+ * Being derived from the rotation, her entries and exits need no events.
+ */
+export function findReplacedPlayerId(snapshot: SetSnapshot): string | null {
+  if (snapshot.activeLiberoId === null) {
+    return null;
+  }
+  const serverId = snapshot.servingTeam === 'us' ? getServerId(snapshot) : null;
+  return (
+    snapshot.liberoForIds.find(
+      playerId => playerId !== serverId && isInBackRow(snapshot, playerId),
+    ) ?? null
+  );
+}
+
+export function checkLiberoReplacement(
+  snapshot: SetSnapshot,
+  rules: MatchRules,
+  playerId: string,
+): Refusal | null {
+  if (!isInBackRow(snapshot, playerId)) {
+    return 'liberoBackRowOnly';
+  }
+  if (isDueToServe(snapshot, playerId) && !mayLiberoServe(snapshot, rules)) {
+    return rules.liberoServes ? 'liberoServingSlot' : 'liberoCannotServe';
+  }
+  return null;
+}
+
+/**
+ * The `liberoForIds` that result from putting her in for `playerId`, or from
+ * taking her off (null). Players now in the front row or on the bench keep her.
+ */
+export function learnLiberoForIds(
+  snapshot: SetSnapshot,
+  playerId: string | null,
+): string[] {
+  const retainedIds = snapshot.liberoForIds.filter(
+    id => !isInBackRow(snapshot, id),
+  );
+  return playerId === null ? retainedIds : [playerId, ...retainedIds];
+}
+
+export function applyLiberoChange(
+  snapshot: SetSnapshot,
+  change: LiberoChange,
+  rules: MatchRules,
+): SetSnapshot {
+  const {liberoId, liberoForIds, replacedId} = change;
+  const changed = {...snapshot, activeLiberoId: liberoId, liberoForIds};
+  if (
+    replacedId !== null &&
+    isDueToServe(snapshot, replacedId) &&
+    mayLiberoServe(snapshot, rules)
+  ) {
+    return applyLiberoServe(changed, liberoId);
+  }
+  const keepsServingSlot = liberoForIds.some(
+    id => snapshot.lineup.indexOf(id) === snapshot.liberoServingSlot,
+  );
+  return {
+    ...changed,
+    liberoHoldsServe: snapshot.liberoHoldsServe && keepsServingSlot,
+  };
+}
+
+/** A libero's serve fixes her serving slot and shows whom she replaces. */
+export function applyLiberoServe(
+  snapshot: SetSnapshot,
+  liberoId: string,
+): SetSnapshot {
+  const replacedId = getPlayerInZone(
+    snapshot.lineup,
+    snapshot.rotation,
+    SERVING_ZONE,
+  );
+  return {
+    ...snapshot,
+    activeLiberoId: liberoId,
+    liberoForIds: [
+      replacedId,
+      ...snapshot.liberoForIds.filter(id => id !== replacedId),
+    ],
+    liberoServingSlot: getSlotInZone(snapshot.rotation, SERVING_ZONE),
+    liberoHoldsServe: true,
+  };
+}

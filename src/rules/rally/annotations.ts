@@ -1,0 +1,184 @@
+import type {ClassifiedTouch, RallyAnalysis} from 'types/analysis';
+import {
+  IMPLIED_SERVER_ID,
+  TOUCH_KINDS,
+  type Rally,
+  type Touch,
+  type TouchKind,
+} from 'types/rally';
+
+import {createTouch, findLastTouchIndex} from './touches';
+
+// A `targetIndex` is an index into `RallyAnalysis.touches`, so it can address an implied touch.
+
+export type TouchChanges = Partial<Omit<Touch, 'offsetMs'>>;
+
+/** The touch that the 0–3 strip rates: our reception, or our serve for their pass. */
+export function findRatingTargetIndex(
+  rally: Rally,
+  {touches}: RallyAnalysis,
+): number | null {
+  const targetIndex = touches.findIndex(
+    ({team, kind, isReception}) =>
+      team === 'us' && (isReception || kind === 'serve'),
+  );
+  // Aces and errors rate themselves.
+  const isRatable =
+    touches[targetIndex]?.result === 'inPlay' &&
+    !rally.endingOnly &&
+    rally.outcome !== 'replay';
+  return isRatable ? targetIndex : null;
+}
+
+/** A blocked attack has no landing spot in the defenders' half. */
+export function acceptsSpot({
+  kind,
+  isAttackAttempt,
+  result,
+}: ClassifiedTouch): boolean {
+  return (kind === 'serve' || isAttackAttempt) && result !== 'blocked';
+}
+
+/** The touch that the landing overlay takes a spot for: the latest serve or attack. */
+export function findSpotTargetIndex(
+  rally: Rally,
+  {touches}: RallyAnalysis,
+): number | null {
+  const target = touches
+    .filter(({kind, isAttackAttempt}) => kind === 'serve' || isAttackAttempt)
+    .at(-1);
+  return target && acceptsSpot(target) && rally.outcome !== 'replay'
+    ? touches.indexOf(target)
+    : null;
+}
+
+/** The touch that Sent free marks: our last tap, unless that is the serve. */
+export function findFreeBallTargetIndex({
+  touches,
+}: RallyAnalysis): number | null {
+  const targetIndex = findLastTouchIndex(touches, 'us');
+  return targetIndex > 0 && touches[targetIndex]?.touchIndex !== null
+    ? targetIndex
+    : null;
+}
+
+/** The kinds that the user may choose for a tapped touch. */
+export function listKindOptions(
+  rally: Rally,
+  touch: ClassifiedTouch,
+): TouchKind[] {
+  const mayBeServe = touch.touchIndex === 0 && touch.team === rally.servingTeam;
+  const kinds: readonly TouchKind[] =
+    touch.team === 'us'
+      ? TOUCH_KINDS
+      : ['serve', 'attack', 'block', 'freeball'];
+  return kinds.filter(kind => kind !== 'serve' || mayBeServe);
+}
+
+export interface AlternativeReading {
+  targetIndex: number;
+  kind: TouchKind;
+}
+
+function findAlternativeKind(
+  rally: Rally,
+  touch: ClassifiedTouch,
+  previous: ClassifiedTouch,
+  isFrontRow: boolean,
+): TouchKind | null {
+  const {outcome, endingOnly, servingTeam} = rally;
+  const isFirstAtNet =
+    isFrontRow && previous.team === 'them' && previous.kind !== 'serve';
+  if (outcome === 'kill' && isFirstAtNet) {
+    return touch.kind === 'block' ? 'attack' : 'block';
+  }
+  if (outcome !== 'error') {
+    return null;
+  }
+  if (endingOnly) {
+    const otherErrorKind = servingTeam === 'them' ? 'pass' : 'set';
+    return touch.kind === 'attack' ? otherErrorKind : 'attack';
+  }
+  if (isFirstAtNet && previous.kind === 'attack') {
+    return touch.kind === 'block' ? 'dig' : 'block';
+  }
+  const isSecondHit =
+    previous.team === 'us' &&
+    (previous.kind === 'pass' || previous.kind === 'dig');
+  if (isSecondHit) {
+    return touch.kind === 'set' ? 'attack' : 'set';
+  }
+  return null;
+}
+
+/** Where the taps before Kill or Error are ambiguous, the reading that was not chosen. */
+export function findAlternativeReading(
+  rally: Rally,
+  {touches}: RallyAnalysis,
+  frontRowIds: readonly string[],
+): AlternativeReading | null {
+  const targetIndex = findLastTouchIndex(touches, 'us');
+  const touch = touches[targetIndex];
+  const previous = touches[targetIndex - 1];
+  if (
+    touch === undefined ||
+    previous === undefined ||
+    touch.touchIndex === null
+  ) {
+    return null;
+  }
+  const kind = findAlternativeKind(
+    rally,
+    touch,
+    previous,
+    frontRowIds.includes(touch.playerId),
+  );
+  return kind === null ? null : {targetIndex, kind};
+}
+
+function materializeTouch({
+  team,
+  playerId,
+  kind,
+  offsetMs,
+}: ClassifiedTouch): Touch {
+  // The server stays implied, so a corrected line-up still moves the credit.
+  const isOurServe = team === 'us' && kind === 'serve';
+  return isOurServe
+    ? createTouch(IMPLIED_SERVER_ID, null, offsetMs)
+    : createTouch(playerId, kind, offsetMs);
+}
+
+/** Applies `changes` to a touch, storing it first if it was implied. Null when `targetIndex` is out of range. */
+export function annotateTouch(
+  rally: Rally,
+  {touches}: RallyAnalysis,
+  targetIndex: number,
+  changes: TouchChanges,
+): Rally | null {
+  const target = touches[targetIndex];
+  if (target === undefined) {
+    return null;
+  }
+  if (target.touchIndex !== null) {
+    // A touch that is given a kind needs its real player in place of IMPLIED_SERVER_ID.
+    const identity = changes.override ? {playerId: target.playerId} : null;
+    return {
+      ...rally,
+      touches: rally.touches.map((touch, index) =>
+        index === target.touchIndex
+          ? {...touch, ...identity, ...changes}
+          : touch,
+      ),
+    };
+  }
+  const insertionIndex = touches
+    .slice(0, targetIndex)
+    .filter(({touchIndex}) => touchIndex !== null).length;
+  const storedTouches = [...rally.touches];
+  storedTouches.splice(insertionIndex, 0, {
+    ...materializeTouch(target),
+    ...changes,
+  });
+  return {...rally, touches: storedTouches};
+}

@@ -1,0 +1,25 @@
+import {OPPONENT_ID, type Rally, type Touch} from 'types/rally';
+
+/** Our consecutive taps, from the one being classified up to the next opponent tap. */
+export interface TapRun {
+  taps: readonly Touch[];
+  /** What follows the taps: an opponent tap, the outcome, or nothing yet (null). */
+  ending: 'opponentTap' | Rally['outcome'];
+}
+
+export function getTapRun(
+  {touches, outcome}: Rally,
+  startIndex: number,
+): TapRun {
+  let endIndex = startIndex;
+  while (
+    endIndex < touches.length &&
+    touches[endIndex]?.playerId !== OPPONENT_ID
+  ) {
+    endIndex += 1;
+  }
+  return {
+    taps: touches.slice(startIndex, endIndex),
+    ending: endIndex < touches.length ? 'opponentTap' : outcome,
+  };
+}
