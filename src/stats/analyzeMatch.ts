@@ -1,0 +1,96 @@
+import type {MatchRules} from 'types/match';
+import {TEAMS} from 'types/rally';
+import type {MatchState, SetState} from 'types/state';
+import {findReplacedPlayerId} from 'rules/libero';
+import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
+import {isRallyEntry} from 'rules/selectors';
+
+import {countRally, type AnalyzedRally} from './countRally';
+import {createPlayerCounts} from './playerCounts';
+import {sumTotals} from './sum';
+import {createTotals, getOrCreateCounts, type Totals} from './totals';
+
+export interface AnalyzedSet {
+  state: SetState;
+  rallies: AnalyzedRally[];
+  totals: Totals;
+}
+
+export interface AnalyzedMatch {
+  state: MatchState;
+  sets: AnalyzedSet[];
+  totals: Totals;
+}
+
+function hasLiberoPlayed(
+  {entries, current}: SetState,
+  liberoId: string,
+): boolean {
+  const hasTouchedBall = entries.some(
+    ({event}) =>
+      event.type === 'rally' &&
+      event.touches.some(({playerId}) => playerId === liberoId),
+  );
+  return (
+    hasTouchedBall ||
+    [...entries.map(({before}) => before), current].some(
+      snapshot =>
+        snapshot.activeLiberoId === liberoId &&
+        findReplacedPlayerId(snapshot) !== null,
+    )
+  );
+}
+
+function countSetsPlayed(totals: Totals, set: SetState): void {
+  const playerIds = new Set([
+    ...set.log.lineup,
+    ...set.current.substitutions.map(({inId}) => inId),
+    ...set.log.liberoIds.filter(liberoId => hasLiberoPlayed(set, liberoId)),
+  ]);
+  totals.setCount += 1;
+  playerIds.forEach(playerId => {
+    getOrCreateCounts(
+      totals.players,
+      playerId,
+      createPlayerCounts,
+    ).setsPlayed += 1;
+  });
+}
+
+/** Call after the rallies are counted: whatever they and the penalties leave of the score is unrecorded. */
+function countPointsWithoutRally(
+  {points}: Totals,
+  {log, current}: SetState,
+): void {
+  for (const event of log.events) {
+    if (event.type === 'barePoint' && event.cause === 'penalty') {
+      points[event.pointTo].penalty += 1;
+    }
+  }
+  for (const team of TEAMS) {
+    const score = team === 'us' ? current.usScore : current.themScore;
+    points[team].unrecorded =
+      score -
+      Object.values(points[team]).reduce((sum, count) => sum + count, 0);
+  }
+}
+
+export function analyzeSet(set: SetState, rules: MatchRules): AnalyzedSet {
+  const rallies = set.entries.filter(isRallyEntry).map(entry => ({
+    set: set.log,
+    entry,
+    analysis: analyzeRallyEntry(entry, set.log, rules),
+  }));
+  const totals = createTotals();
+  rallies.forEach(rally => countRally(totals, rally));
+  countPointsWithoutRally(totals, set);
+  if (set.log.recorded) {
+    countSetsPlayed(totals, set);
+  }
+  return {state: set, rallies, totals};
+}
+
+export function analyzeMatch(state: MatchState): AnalyzedMatch {
+  const sets = state.sets.map(set => analyzeSet(set, state.log.match.rules));
+  return {state, sets, totals: sumTotals(sets.map(({totals}) => totals))};
+}
