@@ -1,0 +1,21 @@
+import type {Repository} from 'repositories';
+
+import type {SqlDatabase} from './database';
+import {createMatchRepository} from './matches';
+import {createPlayerRepository} from './players';
+import {migrateDatabase} from './schema';
+import {createSeasonRepository} from './seasons';
+import {createSettingRepository} from './settings';
+
+export async function openSqlRepository(
+  database: SqlDatabase,
+): Promise<Repository> {
+  await database.execute('PRAGMA foreign_keys = ON');
+  await migrateDatabase(database);
+  return {
+    ...createSeasonRepository(database),
+    ...createPlayerRepository(database),
+    ...createMatchRepository(database),
+    ...createSettingRepository(database),
+  };
+}

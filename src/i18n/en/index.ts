@@ -1,0 +1,39 @@
+import {backup} from './backup';
+import {catchUp} from './catchUp';
+import {common} from './common';
+import {home} from './home';
+import {lineup} from './lineup';
+import {live} from './live';
+import {matchSetup} from './matchSetup';
+import {playerReport} from './playerReport';
+import {practice} from './practice';
+import {rallyLog} from './rallyLog';
+import {reports} from './reports';
+import {roster} from './roster';
+import {season} from './season';
+import {sending} from './sending';
+import {startup} from './startup';
+import {substitution} from './substitution';
+import {timeout} from './timeout';
+import {volleyball} from './volleyball';
+
+export const en = {
+  backup,
+  catchUp,
+  common,
+  home,
+  lineup,
+  live,
+  matchSetup,
+  playerReport,
+  practice,
+  rallyLog,
+  reports,
+  roster,
+  season,
+  sending,
+  startup,
+  substitution,
+  timeout,
+  volleyball,
+};

@@ -1,0 +1,76 @@
+import type {MatchChange, Repository} from 'repositories';
+import {foldMatch} from 'rules/foldMatch';
+
+import type {ActionEnvironment} from './actions/types';
+import {MatchRecorder, type ChangeCause} from './MatchRecorder';
+import type {WriteQueue} from './WriteQueue';
+
+function storeChange(
+  repository: Repository,
+  change: MatchChange,
+  cause: ChangeCause,
+): Promise<void> {
+  if (cause === 'undo') {
+    return repository.undoLast(change);
+  }
+  return cause === 'recordTouch' || cause === 'recordOutcome'
+    ? repository.saveRally(change)
+    : repository.saveMatch(change);
+}
+
+/** Hands every screen the same recorder for a match, so that no two copies of it diverge. */
+export class RecorderRegistry {
+  private readonly recorders = new Map<string, MatchRecorder>();
+  private readonly repository: Repository;
+  private readonly writeQueue: WriteQueue;
+  private readonly environment: ActionEnvironment;
+
+  constructor(
+    repository: Repository,
+    writeQueue: WriteQueue,
+    environment: ActionEnvironment,
+  ) {
+    this.repository = repository;
+    this.writeQueue = writeQueue;
+    this.environment = environment;
+  }
+
+  findRecorder(matchId: string): MatchRecorder | undefined {
+    return this.recorders.get(matchId);
+  }
+
+  async openRecorder(matchId: string): Promise<MatchRecorder> {
+    const openRecorder = this.findRecorder(matchId);
+    if (openRecorder) {
+      return openRecorder;
+    }
+    const log = await this.repository.loadMatchLog(matchId);
+    // A concurrent call can have opened the match while the log was loading.
+    const recorder =
+      this.findRecorder(matchId) ??
+      new MatchRecorder(foldMatch(log), this.environment, (change, cause) =>
+        this.writeQueue.enqueue(() =>
+          storeChange(this.repository, change, cause),
+        ),
+      );
+    this.evictUnusedRecorders();
+    this.recorders.set(matchId, recorder);
+    return recorder;
+  }
+
+  /** Call after a match was deleted or replaced in the database. */
+  evictRecorder(matchId: string): void {
+    this.recorders.delete(matchId);
+  }
+
+  private evictUnusedRecorders(): void {
+    // A recorder with unsaved actions is the only complete copy of its match.
+    if (this.writeQueue.isEmpty()) {
+      this.recorders.forEach((recorder, matchId) => {
+        if (!recorder.hasSubscribers()) {
+          this.evictRecorder(matchId);
+        }
+      });
+    }
+  }
+}

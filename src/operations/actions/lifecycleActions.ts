@@ -1,0 +1,103 @@
+import type {SetEvent} from 'types/events';
+import type {MatchLog} from 'types/match';
+import type {SetLog} from 'types/set';
+import type {MatchState} from 'types/state';
+import {isValidScore} from 'rules/scoring';
+import {findLiveSet, findOpenRally} from 'rules/selectors';
+import {checkSetSetup, extractSetSetup} from 'rules/setSetup';
+import type {IdGenerator} from 'services/system';
+
+import {upsertEvent} from './logUpdates';
+import type {
+  ActionEnvironment,
+  ActionResult,
+  LifecycleAction,
+  MatchChanges,
+} from './types';
+
+type SkipSetAction = Extract<LifecycleAction, {type: 'skipSet'}>;
+type AddSetAction = Extract<LifecycleAction, {type: 'startSet' | 'skipSet'}>;
+
+function createResultEvents(
+  {setup, winner, score}: SkipSetAction,
+  ids: IdGenerator,
+): SetEvent[] {
+  const setEnd: SetEvent = {type: 'setEnd', id: ids.createId(), winner};
+  if (score === null) {
+    return [setEnd];
+  }
+  return [
+    {
+      type: 'scoreAdjustment',
+      id: ids.createId(),
+      usScore: score.us,
+      themScore: score.them,
+      servingTeam: winner,
+      rotation: setup.startRotation,
+    },
+    setEnd,
+  ];
+}
+
+function addSet(
+  state: MatchState,
+  action: AddSetAction,
+  ids: IdGenerator,
+): ActionResult {
+  const {match, sets} = state.log;
+  if (state.status === 'final') {
+    return 'matchFinished';
+  }
+  if (findLiveSet(state) !== null) {
+    return 'setStillLive';
+  }
+  const isSkipped = action.type === 'skipSet';
+  if (
+    isSkipped &&
+    action.score !== null &&
+    !Object.values(action.score).every(isValidScore)
+  ) {
+    return 'invalidScore';
+  }
+  const set: SetLog = {
+    ...extractSetSetup(action.setup),
+    id: ids.createId(),
+    matchId: match.id,
+    index: sets.length,
+    recorded: !isSkipped,
+    events: isSkipped ? createResultEvents(action, ids) : [],
+  };
+  return (
+    checkSetSetup(action.setup, match.rules) ?? {match, sets: [...sets, set]}
+  );
+}
+
+function updateMatch(state: MatchState, changes: MatchChanges): MatchLog {
+  const log = {...state.log, match: {...state.log.match, ...changes}};
+  const set = findLiveSet(state);
+  const openRally = set && findOpenRally(set);
+  const {endingsOnly} = log.match;
+  // A change of recording mode applies to the rally in progress too.
+  return openRally && endingsOnly !== state.log.match.endingsOnly
+    ? upsertEvent(log, set.log, {...openRally, endingOnly: endingsOnly})
+    : log;
+}
+
+export function applyLifecycleAction(
+  state: MatchState,
+  action: LifecycleAction,
+  {clock, ids}: ActionEnvironment,
+): ActionResult {
+  switch (action.type) {
+    case 'startSet':
+    case 'skipSet':
+      return addSet(state, action, ids);
+    case 'startVideoClock':
+      return updateMatch(state, {
+        videoEnabled: true,
+        videoStartAt: new Date(clock.getTime()).toISOString(),
+      });
+    case 'updateMatch':
+      return updateMatch(state, action.changes);
+  }
+}
