@@ -1,0 +1,3 @@
+import {createStylesHook} from 'theme';
+
+export const useStyles = createStylesHook(() => ({field: {gap: 6}}));

@@ -1,0 +1,147 @@
+import {memo, useRef, type ReactElement} from 'react';
+import {
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
+
+import type {Spot, Team} from 'types/rally';
+import {
+  ALONG_NET,
+  convertSpotToView,
+  FROM_NET,
+  type NetEdge,
+} from 'components/CourtGrid/orientation';
+import {NET_EDGE_STYLES} from 'components/CourtGrid/styles';
+import {Text} from 'components/Text';
+import {translate} from 'i18n';
+import {isOutOfBounds} from 'rules/zones';
+
+import {convertTapToSpot, getCourtInsets} from './geometry';
+import {useStyles} from './styles';
+
+interface LandingCourtProps {
+  /** Whose half is drawn. */
+  half: Team;
+  netEdge: NetEdge;
+  title: string;
+  hint?: string;
+  spot: Spot | null;
+  disabled?: boolean;
+  onSpot: (spot: Spot) => void;
+  /** Must give the court a size. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function convertToPercentage(fraction: number): DimensionValue {
+  return `${fraction * 100}%`;
+}
+
+const CourtLines = memo(function CourtLinesView({
+  netEdge,
+}: {
+  netEdge: NetEdge;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={[styles.layer, FROM_NET[netEdge]]}>
+        <View style={styles.attackLine} />
+        <View style={styles.guideLine} />
+      </View>
+      <View style={[styles.layer, ALONG_NET[netEdge]]}>
+        <View style={styles.guideLine} />
+        <View style={styles.guideLine} />
+      </View>
+    </>
+  );
+});
+
+/** One half court that takes a landing spot. A tap in the band around it marks the ball out. */
+export function LandingCourt({
+  half,
+  netEdge,
+  title,
+  hint,
+  spot,
+  disabled = false,
+  onSpot,
+  style,
+}: LandingCourtProps): ReactElement {
+  const styles = useStyles();
+  const size = useRef({width: 1, height: 1});
+  const tapGesture = useTapGesture({
+    testID: 'landing-tap',
+    onActivate: ({x, y}) => {
+      if (!disabled) {
+        onSpot(
+          convertTapToSpot(
+            {x: x / size.current.width, y: y / size.current.height},
+            netEdge,
+          ),
+        );
+      }
+    },
+  });
+  const {top, right, bottom, left} = getCourtInsets(netEdge);
+  const courtPosition = {
+    top: convertToPercentage(top),
+    right: convertToPercentage(right),
+    bottom: convertToPercentage(bottom),
+    left: convertToPercentage(left),
+  };
+  const marker = spot && convertSpotToView(spot, netEdge);
+  return (
+    <GestureDetector gesture={tapGesture}>
+      <View
+        testID="landing-court"
+        collapsable={false}
+        onLayout={({nativeEvent}) => {
+          size.current = nativeEvent.layout;
+        }}
+        style={[styles.surround, style]}>
+        <Text variant="caption" tone="muted" style={styles.outLabel}>
+          {translate('volleyball.out')}
+        </Text>
+        <View
+          style={[
+            styles.court,
+            styles[half],
+            !disabled && styles.activeCourt,
+            NET_EDGE_STYLES[netEdge],
+            courtPosition,
+          ]}>
+          <CourtLines netEdge={netEdge} />
+          <View style={[styles.layer, styles.caption]}>
+            <Text
+              variant="button"
+              tone={disabled ? 'muted' : 'gold'}
+              align="center">
+              {title}
+            </Text>
+            {hint ? (
+              <Text variant="caption" tone="muted" align="center">
+                {hint}
+              </Text>
+            ) : null}
+          </View>
+          {marker && (
+            <View
+              testID="landing-marker"
+              style={[
+                styles.marker,
+                isOutOfBounds(marker) && styles.outMarker,
+                {
+                  left: convertToPercentage(marker.x),
+                  top: convertToPercentage(marker.y),
+                },
+              ]}
+            />
+          )}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}

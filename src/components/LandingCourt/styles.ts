@@ -1,0 +1,46 @@
+import {colors} from 'configuration/colors';
+import {createStylesHook, radii, spacing} from 'theme';
+
+export const useStyles = createStylesHook(({isTablet}) => {
+  const markerSize = isTablet ? 26 : 18;
+  return {
+    surround: {
+      overflow: 'hidden',
+      borderRadius: radii.control,
+      backgroundColor: colors.console,
+    },
+    court: {
+      position: 'absolute',
+      borderWidth: 1.5,
+      borderColor: colors.courtLine,
+      pointerEvents: 'none',
+    },
+    us: {backgroundColor: colors.courtFloor},
+    them: {backgroundColor: colors.courtFloorOpponent},
+    activeCourt: {borderColor: colors.gold},
+    layer: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      left: 0,
+      justifyContent: 'space-evenly',
+    },
+    caption: {justifyContent: 'center', padding: spacing.xs},
+    attackLine: {flexBasis: 1.5, backgroundColor: colors.outlineStrong},
+    guideLine: {flexBasis: 1, backgroundColor: colors.courtGuide},
+    outLabel: {position: 'absolute', top: 0, left: spacing.sm},
+    marker: {
+      position: 'absolute',
+      width: markerSize,
+      height: markerSize,
+      marginLeft: -markerSize / 2,
+      marginTop: -markerSize / 2,
+      borderRadius: radii.pill,
+      borderWidth: 3,
+      borderColor: colors.text,
+      backgroundColor: colors.amber,
+    },
+    outMarker: {borderColor: colors.accentBright, backgroundColor: colors.page},
+  };
+});

@@ -1,0 +1,42 @@
+import {createContext, useContext, type ReactElement} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+import {TEXT_TONE_COLORS, useStyles} from './styles';
+
+export type TextVariant = keyof ReturnType<typeof useStyles>;
+export type TextTone = keyof typeof TEXT_TONE_COLORS;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: TextTone;
+  align?: 'center' | 'right';
+}
+
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+/** Caps system text scaling for a subtree that cannot scroll. */
+export const MaxFontScaleContext = createContext(DEFAULT_MAX_FONT_SCALE);
+
+export function Text({
+  variant = 'body',
+  tone = 'normal',
+  align,
+  style,
+  ...nativeProps
+}: TextProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
+      {...nativeProps}
+      style={[
+        styles[variant],
+        {color: TEXT_TONE_COLORS[tone], textAlign: align},
+        style,
+      ]}
+    />
+  );
+}

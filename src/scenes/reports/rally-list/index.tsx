@@ -1,0 +1,11 @@
+import type {ReactElement} from 'react';
+
+import {Screen} from 'components/Screen';
+import type {SceneProps} from 'scenes/routes';
+
+export function RallyListScene({
+  navigation,
+  route,
+}: SceneProps<'rallyList'>): ReactElement {
+  return <Screen title={route.name} onBack={navigation.goBack} />;
+}
