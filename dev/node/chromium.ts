@@ -1,0 +1,23 @@
+import type {LaunchOptions} from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map(name => which.sync(name, {nothrow: true})).find(
+      path => path !== null,
+    );
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; install Chromium or set CHROMIUM_PATH`,
+    );
+  }
+  return {executablePath, args: ['--disable-gpu', '--disable-quic']};
+}
