@@ -1,0 +1,51 @@
+import {z} from 'zod';
+
+import {POSITIONS, type Player} from 'types/player';
+import {translate} from 'i18n';
+
+export const MAX_PLAYER_NAME_LENGTH = 60;
+const JERSEY_PATTERN = /^\d{1,2}$/;
+
+export type PlayerValues = Pick<Player, 'jersey' | 'name' | 'positions'>;
+export type JerseyOwner = Pick<Player, 'number' | 'name' | 'active'>;
+
+function describeJerseyConflict({number, name, active}: JerseyOwner): string {
+  return translate(
+    active ? 'roster.errors.jerseyTaken' : 'roster.errors.jerseyTakenInactive',
+    {number, name: name || translate('roster.errors.anotherPlayer')},
+  );
+}
+
+/** `otherPlayers` is the rest of the season's roster, inactive players included. "07" conflicts with "7". */
+export function createPlayerSchema(
+  otherPlayers: readonly JerseyOwner[],
+): z.ZodType<PlayerValues, PlayerValues> {
+  return z.object({
+    jersey: z
+      .string()
+      .trim()
+      .regex(JERSEY_PATTERN, {
+        error: translate('roster.errors.jerseyRange'),
+        abort: true,
+      })
+      .superRefine((jersey, context) => {
+        const owner = otherPlayers.find(
+          ({number}) => number === Number(jersey),
+        );
+        if (owner) {
+          context.addIssue({
+            code: 'custom',
+            message: describeJerseyConflict(owner),
+          });
+        }
+      }),
+    name: z
+      .string()
+      .trim()
+      .max(
+        MAX_PLAYER_NAME_LENGTH,
+        translate('roster.errors.nameTooLong', {max: MAX_PLAYER_NAME_LENGTH}),
+      ),
+    positions: z.array(z.enum(POSITIONS)),
+  });
+}
