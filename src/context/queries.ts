@@ -4,6 +4,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryFunctionContext,
   type QueryKey,
   type UseMutationResult,
   type UseQueryOptions,
@@ -35,7 +36,7 @@ export function createQueryClient(): QueryClient {
 /** Reads after the pending writes, and again whenever the scene regains focus. */
 export function useStoredQuery<Data>(
   queryKey: QueryKey,
-  read: (runtime: Runtime) => Promise<Data>,
+  read: (runtime: Runtime, context: QueryFunctionContext) => Promise<Data>,
   options?: Pick<UseQueryOptions<Data>, 'structuralSharing'>,
 ): UseQueryResult<Data> {
   const runtime = useRuntime();
@@ -43,9 +44,9 @@ export function useStoredQuery<Data>(
     ...options,
     queryKey,
     enabled: useIsFocused(),
-    queryFn: async () => {
+    queryFn: async context => {
       await runtime.writeQueue.flush();
-      return read(runtime);
+      return read(runtime, context);
     },
   });
 }
