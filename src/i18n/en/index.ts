@@ -11,6 +11,7 @@ import {rallyLog} from './rallyLog';
 import {reports} from './reports';
 import {roster} from './roster';
 import {season} from './season';
+import {seasonReport} from './seasonReport';
 import {sending} from './sending';
 import {startup} from './startup';
 import {substitution} from './substitution';
@@ -31,6 +32,7 @@ export const en = {
   reports,
   roster,
   season,
+  seasonReport,
   sending,
   startup,
   substitution,
