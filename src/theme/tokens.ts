@@ -23,6 +23,8 @@ export interface Tokens extends WindowClass {
   fieldHeight: number;
   headerHeight: number;
   iconSize: number;
+  /** Between recording buttons. */
+  padGap: number;
   pagePadding: number;
   panelPadding: number;
   sectionGap: number;
@@ -36,6 +38,7 @@ export function createTokens(windowClass: WindowClass): Tokens {
     fieldHeight: isTablet ? 54 : 46,
     headerHeight: isTablet ? 64 : 54,
     iconSize: isTablet ? 22 : 18,
+    padGap: isTablet ? spacing.sm : 5,
     pagePadding: isTablet ? spacing.lg : spacing.md,
     panelPadding: isTablet ? 20 : 14,
     sectionGap: isTablet ? spacing.lg : spacing.md,

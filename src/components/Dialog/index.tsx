@@ -4,14 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import {Keyboard, Pressable, ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {Button} from 'components/Button';
@@ -19,6 +12,7 @@ import {Text} from 'components/Text';
 import {translate} from 'i18n';
 
 import {useStyles} from './styles';
+import {useAndroidBackButton} from './useAndroidBackButton';
 
 export interface DialogProps extends PropsWithChildren {
   title: string;
@@ -28,22 +22,6 @@ export interface DialogProps extends PropsWithChildren {
   dismissLabel?: string;
   /** Buttons placed after the dismiss button. */
   actions?: ReactNode;
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onPress();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onPress]);
 }
 
 /**

@@ -16,6 +16,7 @@ import {sending} from './sending';
 import {startup} from './startup';
 import {substitution} from './substitution';
 import {timeout} from './timeout';
+import {touches} from './touches';
 import {volleyball} from './volleyball';
 
 export const en = {
@@ -37,5 +38,6 @@ export const en = {
   startup,
   substitution,
   timeout,
+  touches,
   volleyball,
 };

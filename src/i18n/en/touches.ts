@@ -1,0 +1,16 @@
+export const touches = {
+  opponent: 'Opp',
+  unknownJersey: '?',
+  unknownPlayer: 'Unknown',
+  player: 'Player',
+  kind: 'Kind of touch',
+  automatic: 'Automatic',
+  passRating: 'Pass rating',
+  theirPassRating: 'Their pass off this serve',
+  unrated: 'Not rated',
+  opponentNumber: 'Their player’s number',
+  opponentNumberHint: 'Optional. The Opponent report splits by it.',
+  serving: 'Serving',
+  rotation: 'Rotation',
+  serves: 'serves',
+};

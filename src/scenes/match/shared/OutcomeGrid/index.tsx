@@ -1,0 +1,70 @@
+import type {ReactElement} from 'react';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+
+import type {Outcome, Rally, Team} from 'types/rally';
+import type {ButtonTone} from 'components/Button/styles';
+import {LabeledPad} from 'components/TapPad/LabeledPad';
+import {translate} from 'i18n';
+import {getPointWinner} from 'rules/outcomes';
+
+import {useStyles} from './styles';
+
+interface OutcomeGridProps {
+  servingTeam: Team;
+  enabledOutcomes: readonly Outcome[];
+  /** For an editor; leave it out when a press ends the rally. */
+  selectedOutcome?: Rally['outcome'];
+  onSelect: (outcome: Outcome) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Filtered by winner, this puts Ace and Serve Error second in their rows, so only they trade places. */
+const COLUMN_ORDER: Outcome[] = [
+  'kill',
+  'error',
+  'ace',
+  'serveError',
+  'block',
+  'blocked',
+  'opponentError',
+  'opponentPoint',
+];
+
+/** Our points in a green row, theirs in a red row. */
+export function OutcomeGrid({
+  servingTeam,
+  enabledOutcomes,
+  selectedOutcome,
+  onSelect,
+  style,
+}: OutcomeGridProps): ReactElement {
+  const styles = useStyles();
+  const renderRow = (winner: Team, tone: ButtonTone): ReactElement => (
+    <View style={styles.row}>
+      {COLUMN_ORDER.filter(
+        outcome => getPointWinner(outcome, servingTeam) === winner,
+      ).map((outcome, columnIndex) => (
+        <LabeledPad
+          key={columnIndex}
+          controlId={outcome}
+          label={translate(`volleyball.outcomes.${outcome}`)}
+          tone={tone}
+          disabled={!enabledOutcomes.includes(outcome)}
+          selected={
+            selectedOutcome === undefined
+              ? undefined
+              : outcome === selectedOutcome
+          }
+          faceStyle={outcome === selectedOutcome && styles.selectedFace}
+          onPress={onSelect}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <View style={[styles.grid, style]}>
+      {renderRow('us', 'green')}
+      {renderRow('them', 'accent')}
+    </View>
+  );
+}

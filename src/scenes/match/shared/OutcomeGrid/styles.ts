@@ -1,0 +1,13 @@
+import {colors} from 'configuration/colors';
+import {createStylesHook, MIN_TOUCH_SIZE} from 'theme';
+
+export const useStyles = createStylesHook(({padGap}) => ({
+  grid: {gap: padGap},
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: padGap,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  selectedFace: {borderWidth: 4, borderColor: colors.text},
+}));
