@@ -3,6 +3,8 @@ import type {Player} from 'types/player';
 import type {Season} from 'types/season';
 import type {MatchState} from 'types/state';
 
+import type {BackupRepository} from './backups';
+
 export interface SeasonListItem extends Season {
   matchCount: number;
 }
@@ -61,4 +63,5 @@ export interface SettingRepository {
 export type Repository = SeasonRepository &
   PlayerRepository &
   MatchRepository &
-  SettingRepository;
+  SettingRepository &
+  BackupRepository;

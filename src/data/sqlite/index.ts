@@ -1,5 +1,6 @@
 import type {Repository} from 'repositories';
 
+import {createBackupRepository} from './backups';
 import type {SqlDatabase} from './database';
 import {createMatchRepository} from './matches';
 import {createPlayerRepository} from './players';
@@ -17,5 +18,6 @@ export async function openSqlRepository(
     ...createPlayerRepository(database),
     ...createMatchRepository(database),
     ...createSettingRepository(database),
+    ...createBackupRepository(database),
   };
 }

@@ -30,6 +30,7 @@ const MIGRATIONS: string[][] = [
       status TEXT NOT NULL,
       scores TEXT NOT NULL,
       revision INTEGER NOT NULL,
+      backup_revision INTEGER,
       changed_at TEXT NOT NULL
     )`,
     'CREATE INDEX matches_by_season ON matches (season_id, date, created_at)',
