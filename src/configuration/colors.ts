@@ -21,6 +21,7 @@ export const colors = {
   accentOutline: '#FF5B5B',
   accentDeep: '#650606',
   accentTint: '#1A0809',
+  accentHairline: 'rgba(255, 197, 128, 0.56)',
 
   text: '#FFFFFF',
   textMuted: '#A8A8A8',
