@@ -14,6 +14,7 @@ import {season} from './season';
 import {seasonReport} from './seasonReport';
 import {sending} from './sending';
 import {startup} from './startup';
+import {statistics} from './statistics';
 import {substitution} from './substitution';
 import {timeout} from './timeout';
 import {touches} from './touches';
@@ -36,6 +37,7 @@ export const en = {
   seasonReport,
   sending,
   startup,
+  statistics,
   substitution,
   timeout,
   touches,

@@ -1,1 +1,87 @@
-export const reports = {};
+export const reports = {
+  total: 'Total',
+  unknownOpponent: 'Unknown',
+  opponentNumber: '#%{number}',
+  counts: {
+    fraction: '%{numerator} of %{denominator}',
+    perSet: '%{numerator} in %{denominator}',
+    efficiency: '%{kills}–%{errors}–%{attempts}',
+    average: '%{ratedCount} of %{ballCount} rated',
+  },
+  tables: {
+    boxScore: 'Box score',
+    points: 'Where the points came from',
+    rotations: 'By rotation',
+    setterZones: 'By setter’s zone',
+    passRatings: 'Pass ratings',
+    serveRatings: 'Serve ratings',
+    sideOutsByPassRating: 'Side-out by pass rating',
+    attackPhases: 'Hitting off reception and in transition',
+    setDistribution: 'Who got the sets',
+    opponentAttack: 'Their hitters',
+    opponentServe: 'Their servers',
+    serveTargets: 'Whom they serve',
+    opponentErrors: 'Their blocks and errors',
+  },
+  table: {
+    explanation: '%{name}: %{explanation}',
+    headings: {
+      unsorted: '%{abbreviation}, %{name}',
+      descending: '%{abbreviation}, %{name}, highest first',
+      ascending: '%{abbreviation}, %{name}, lowest first',
+    },
+  },
+  hints: {
+    boxScore:
+      'Tap a heading to sort by it and see what it means. Tap a number to see its rallies.',
+  },
+  rowHeadings: {
+    player: 'Player',
+    cause: 'Point from',
+    rotations: 'Rotation',
+    setterZones: 'Zone',
+    pass: 'Pass',
+  },
+  rowLabels: {
+    rotations: 'Rotation %{number}',
+    setterZones: 'Setter in %{number}',
+    sideOutsByPassRating: 'Pass rated %{number}',
+  },
+  pointColumns: {
+    us: {abbreviation: 'Us', name: 'Our points'},
+    them: {abbreviation: 'Them', name: 'Their points'},
+    explanation: 'An error counts for the team that got the point.',
+  },
+  causes: {
+    kill: 'Kills',
+    ace: 'Aces',
+    block: 'Blocks',
+    serveError: 'Opponent serve errors',
+    attackError: 'Opponent attack errors',
+    ballHandlingError: 'Opponent ball handling',
+    fault: 'Other opponent errors',
+    unknown: 'Cause not recorded',
+    unrecorded: 'Rally not recorded',
+    penalty: 'Penalties',
+  },
+  court: {
+    halves: {us: 'Our half', them: 'Their half'},
+    net: 'NET',
+    results: {
+      attack: {
+        point: 'Kill',
+        inPlay: 'In play',
+        error: 'Error',
+        blocked: 'Blocked',
+      },
+      serve: {
+        point: 'Ace',
+        inPlay: 'In play',
+        error: 'Error',
+        blocked: 'Blocked',
+      },
+    },
+    zone: 'Zone %{zone}',
+    labeledCount: '%{label}: %{total}',
+  },
+};
