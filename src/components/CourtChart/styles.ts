@@ -1,0 +1,27 @@
+import {colors} from 'configuration/colors';
+import {CHART_HEIGHT, CHART_WIDTH, ZONE_SIZE} from 'formatting/courtChartSvg';
+import {createStylesHook, spacing} from 'theme';
+
+export const useStyles = createStylesHook(({isTablet}) => ({
+  chart: {
+    width: '100%',
+    maxWidth: isTablet ? 460 : 340,
+    alignSelf: 'center',
+    gap: spacing.xs,
+  },
+  court: {width: '100%', aspectRatio: CHART_WIDTH / CHART_HEIGHT},
+  picture: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0},
+  zone: {
+    position: 'absolute',
+    width: `${(100 * ZONE_SIZE) / CHART_WIDTH}%`,
+    height: `${(100 * ZONE_SIZE) / CHART_HEIGHT}%`,
+  },
+  pressedZone: {flex: 1, backgroundColor: colors.outlineStrong},
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
+  legendItem: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+}));

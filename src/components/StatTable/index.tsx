@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {Text} from 'components/Text';
+import type {ReportTable} from 'formatting/tables/reportTable';
+import {translate} from 'i18n';
+
+import {LabelColumn} from './LabelColumn';
+import {useStyles} from './styles';
+import {useTableSort} from './useTableSort';
+import {ValueColumn} from './ValueColumn';
+
+interface StatTableProps {
+  table: ReportTable;
+  /** Shown until a heading is tapped and its explanation replaces it. */
+  hint: string;
+  /** Makes the labels of `table.rows` buttons. */
+  onRowPress?: (rowKey: string) => void;
+}
+
+/**
+ * A sortable table whose labels stay fixed while the values scroll sideways.
+ * It extends into the horizontal padding of the `Panel` that holds it.
+ */
+export function StatTable({
+  table,
+  hint,
+  onRowPress,
+}: StatTableProps): ReactElement {
+  const styles = useStyles();
+  const {rows, sortColumn, direction, onSort, onResetSort} =
+    useTableSort(table);
+  return (
+    <View>
+      <View aria-live="polite" style={styles.explanation}>
+        <Text variant="caption" tone={sortColumn ? 'gold' : 'muted'}>
+          {sortColumn
+            ? translate('reports.table.explanation', {...sortColumn})
+            : hint}
+        </Text>
+      </View>
+      <View style={styles.table}>
+        <LabelColumn
+          table={table}
+          rows={rows}
+          onHeadingPress={onResetSort}
+          onRowPress={onRowPress}
+        />
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          indicatorStyle="white"
+          contentContainerStyle={styles.valueColumns}>
+          {table.columns.map((column, columnIndex) => (
+            <ValueColumn
+              key={column.id}
+              column={column}
+              columnIndex={columnIndex}
+              rows={rows}
+              direction={column === sortColumn ? direction : undefined}
+              onSort={onSort}
+            />
+          ))}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import {createStylesHook} from 'theme';
+
+export const useStyles = createStylesHook(({sectionGap}) => ({
+  stack: {gap: sectionGap},
+}));
