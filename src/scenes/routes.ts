@@ -3,6 +3,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {Metric} from 'stats/metrics';
+
 export type SeasonTab = 'matches' | 'roster' | 'reports';
 
 /** Params carry ids only; each scene loads what it shows. */
@@ -37,7 +39,7 @@ export type RouteParams = {
     seasonId: string;
     matchIds: string[];
     setIndex?: number;
-    metricId: string;
+    metric: Metric;
   };
 
   /** One match, or the season's final matches, optionally narrowed to `matchIds`. */
