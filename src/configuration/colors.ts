@@ -40,7 +40,7 @@ export const colors = {
   opponentOutline: '#5B9BFF',
   libero: '#DBCA0D',
 
-  courtFloor: '#1B1112',
+  courtFloor: '#2A1113',
   courtFloorOpponent: '#0B1322',
   courtLine: 'rgba(255, 255, 255, 0.55)',
   courtGuide: 'rgba(255, 255, 255, 0.12)',

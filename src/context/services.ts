@@ -6,7 +6,7 @@ import type {Services} from 'services';
 export const ServicesContext = createContext<Services | null>(null);
 export const RuntimeContext = createContext<Runtime | null>(null);
 
-function useRequiredContext<Value>(
+export function useRequiredContext<Value>(
   context: Context<Value | null>,
   contextName: string,
 ): Value {

@@ -16,7 +16,10 @@ export function Page({children, dialog}: PageProps): ReactElement {
     // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={styles.fill}>
-        <View aria-hidden={Boolean(dialog)} style={styles.fill}>
+        <View
+          aria-hidden={Boolean(dialog)}
+          collapsable={false}
+          style={dialog ? styles.inertContent : styles.fill}>
           <SafeAreaView style={styles.fill}>{children}</SafeAreaView>
         </View>
         {dialog || null}

@@ -11,6 +11,7 @@ export interface TapPadProps {
   /** Identifies the control to a `TapGuide`. */
   controlId: string;
   accessibilityLabel: string;
+  accessibilityHint?: string;
   onPress: () => void;
   tone?: ButtonTone;
   disabled?: boolean;
@@ -26,6 +27,7 @@ export interface TapPadProps {
 export function TapPad({
   controlId,
   accessibilityLabel,
+  accessibilityHint,
   onPress,
   tone = 'dark',
   disabled = false,
@@ -42,6 +44,7 @@ export function TapPad({
       accessible
       accessibilityRole="button"
       accessibilityLabel={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
       accessibilityState={{disabled, selected}}
       aria-label={accessibilityLabel}
       aria-disabled={disabled}

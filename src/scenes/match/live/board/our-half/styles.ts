@@ -1,0 +1,59 @@
+import {colors} from 'configuration/colors';
+import {createStylesHook, radii, spacing} from 'theme';
+
+export const useStyles = createStylesHook(({padGap, isTablet, isLandscape}) => {
+  const fixedSizes = isLandscape
+    ? {opponent: isTablet ? 118 : 70, bench: isTablet ? 92 : 58}
+    : {opponent: isTablet ? 72 : 46, bench: isTablet ? 140 : 70};
+  return {
+    half: {gap: padGap},
+    fill: {flex: 1},
+    opponentPads: {
+      flexDirection: isLandscape ? 'column' : 'row',
+      flexBasis: fixedSizes.opponent,
+      gap: padGap,
+    },
+    opponentPad: {flex: 2},
+    opponentFace: {borderWidth: 2},
+    players: {flex: 1, gap: padGap},
+    benchPads: {flexBasis: fixedSizes.bench, flexShrink: 1, gap: padGap},
+    court: {flex: 1, minWidth: 112},
+    liberoFace: {borderWidth: 2, borderColor: colors.libero},
+    replacedFace: {
+      borderStyle: 'dashed',
+      borderColor: colors.libero,
+      backgroundColor: colors.transparent,
+    },
+    servingFace: {borderWidth: 2, borderColor: colors.accentBright},
+    tappedFace: {
+      borderWidth: 2,
+      borderStyle: 'solid',
+      borderColor: colors.text,
+      backgroundColor: colors.tileRaised,
+    },
+    jersey: isTablet
+      ? {fontSize: 52, lineHeight: 62}
+      : {marginTop: spacing.xs, lineHeight: 32},
+    caption: {maxWidth: '100%', fontSize: isTablet ? 16 : 11.5},
+    serveBadge: {
+      position: 'absolute',
+      top: isTablet ? 4 : -2,
+      overflow: 'hidden',
+      paddingHorizontal: isTablet ? 10 : 6,
+      borderRadius: radii.small,
+      backgroundColor: colors.accent,
+      fontSize: isTablet ? 13 : 10,
+      lineHeight: isTablet ? 19 : 14,
+    },
+    setEnd: {
+      justifyContent: 'center',
+      gap: isTablet ? spacing.lg : spacing.sm,
+      padding: isTablet ? spacing.xxl : spacing.lg,
+      borderRadius: radii.panel,
+      borderWidth: 1,
+      borderColor: colors.accentBright,
+      backgroundColor: colors.dialog,
+      boxShadow: `0 0 16px ${colors.glow}`,
+    },
+  };
+});

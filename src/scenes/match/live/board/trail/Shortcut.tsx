@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+
+import {LabeledPad} from 'components/TapPad/LabeledPad';
+import {translate} from 'i18n';
+import {useBoard, useLiveView} from 'scenes/match/live/board/context';
+
+export const SHORTCUT_CONTROL_ID = 'shortcut';
+
+/** Sent free during a rally; afterwards the other reading of ambiguous taps, or tagging their player. */
+export function Shortcut(): ReactElement {
+  const {controller, onEditTouch} = useBoard();
+  const shortcut = useLiveView(view => view.trailShortcut);
+  switch (shortcut.type) {
+    case 'sentFree':
+      return (
+        <LabeledPad
+          controlId={SHORTCUT_CONTROL_ID}
+          label={translate('live.trail.sentFree')}
+          tone={shortcut.isSelected ? 'light' : 'outline'}
+          disabled={!shortcut.isEnabled}
+          selected={shortcut.isSelected}
+          onPress={() => controller.dispatch({type: 'toggleSentFree'})}
+        />
+      );
+    case 'alternative': {
+      const {rallyId, targetIndex, kind} = shortcut;
+      return (
+        <LabeledPad
+          controlId={SHORTCUT_CONTROL_ID}
+          label={translate('live.trail.alternative', {
+            kind: translate(`volleyball.kinds.${kind}`),
+          })}
+          tone="mauve"
+          onPress={() =>
+            controller.dispatch({
+              type: 'annotateTouch',
+              rallyId,
+              targetIndex,
+              changes: {override: kind},
+            })
+          }
+        />
+      );
+    }
+    case 'tag':
+      return (
+        <LabeledPad
+          controlId={SHORTCUT_CONTROL_ID}
+          label={translate('live.trail.tag')}
+          tone="opponent"
+          onPress={() => onEditTouch(shortcut.targetIndex)}
+        />
+      );
+  }
+}

@@ -1,0 +1,68 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {formatToucher, formatTouchKind} from 'formatting/touches';
+import {translate} from 'i18n';
+import {useBoard, useLiveView} from 'scenes/match/live/board/context';
+import {useTokens} from 'theme';
+
+import {Shortcut} from './Shortcut';
+import {MIN_CHIP_WIDTHS, useStyles} from './styles';
+import {TouchChip} from './TouchChip';
+
+const MIN_SLOT_COUNT = 4;
+
+/** Shows the newest touches that fit. The first slot then stands for the earlier ones. */
+function TouchChips({slotCount}: {slotCount: number}): ReactElement[] {
+  const styles = useStyles();
+  const {playersById} = useBoard();
+  const trail = useLiveView(view => view.trail);
+  const overflowCount = Math.max(0, trail.length - slotCount);
+  return Array.from({length: slotCount}, (_value, slotIndex) => {
+    const touch = trail[overflowCount + slotIndex];
+    if (touch === undefined) {
+      return <View key={slotIndex} style={styles.emptySlot} />;
+    }
+    const isOverflowSlot = overflowCount > 0 && slotIndex === 0;
+    return (
+      <TouchChip
+        key={slotIndex}
+        title={
+          isOverflowSlot
+            ? translate('live.trail.earlierCount', {count: overflowCount + 1})
+            : formatToucher(touch, playersById)
+        }
+        caption={
+          isOverflowSlot
+            ? translate('live.trail.earlier')
+            : formatTouchKind(touch)
+        }
+        team={isOverflowSlot ? 'us' : touch.team}
+        targetIndex={touch.targetIndex}
+        isImplied={touch.isImplied}
+      />
+    );
+  });
+}
+
+export function Trail(): ReactElement {
+  const styles = useStyles();
+  const minChipWidth =
+    MIN_CHIP_WIDTHS[useTokens().isTablet ? 'tablet' : 'phone'];
+  const [width, setWidth] = useState(0);
+  return (
+    <View style={styles.trail}>
+      <View
+        testID="touch-trail"
+        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+        style={styles.chips}>
+        <TouchChips
+          slotCount={Math.max(MIN_SLOT_COUNT, Math.floor(width / minChipWidth))}
+        />
+      </View>
+      <View style={styles.shortcut}>
+        <Shortcut />
+      </View>
+    </View>
+  );
+}

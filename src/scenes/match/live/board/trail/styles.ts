@@ -1,0 +1,20 @@
+import {colors} from 'configuration/colors';
+import {createStylesHook} from 'theme';
+
+export const MIN_CHIP_WIDTHS = {phone: 52, tablet: 76};
+
+export const useStyles = createStylesHook(
+  ({padGap, buttonHeight, isTablet}) => ({
+    trail: {flexDirection: 'row', gap: padGap, height: buttonHeight},
+    chips: {flex: 1, flexDirection: 'row', gap: isTablet ? padGap : 3},
+    emptySlot: {flex: 1},
+    us: {borderColor: colors.outlineStrong, backgroundColor: colors.field},
+    them: {
+      borderColor: colors.opponentOutline,
+      backgroundColor: colors.courtFloorOpponent,
+    },
+    impliedFace: {borderStyle: 'dashed'},
+    kind: {fontSize: isTablet ? 14 : 11},
+    shortcut: {width: isTablet ? 150 : 70, flexDirection: 'row'},
+  }),
+);

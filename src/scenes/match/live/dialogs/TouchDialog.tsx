@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+
+import {ChoiceGroup} from 'components/ChoiceGroup';
+import {Dialog} from 'components/Dialog';
+import {describeRally} from 'formatting/rallies';
+import {formatTouch} from 'formatting/touches';
+import {translate} from 'i18n';
+import {findRatingTargetIndex} from 'rules/rally/annotations';
+import {useBoard} from 'scenes/match/live/board/context';
+import {TouchFields} from 'scenes/match/shared/TouchFields';
+
+import {useTouchDialogViewModel} from './useTouchDialogViewModel';
+
+interface TouchDialogProps {
+  targetIndex: number;
+  onClose: () => void;
+}
+
+/** Corrects the latest rally's touches in place. Each change applies at once and can be undone. */
+export function TouchDialog({
+  targetIndex,
+  onClose,
+}: TouchDialogProps): ReactElement {
+  const {playersById, onEditTouch} = useBoard();
+  const {rally, analysis, playerIds, taggedNumbers, onChangeTouch} =
+    useTouchDialogViewModel(targetIndex);
+  const touch = analysis.touches[targetIndex];
+  const tagAndClose = (opponentNumber: number): void => {
+    onChangeTouch({opponentNumber});
+    onClose();
+  };
+  return (
+    <Dialog
+      title={describeRally(rally, analysis, playersById)}
+      dismissLabel={translate('live.touchEditor.done')}
+      onDismiss={onClose}>
+      <ChoiceGroup
+        label={translate('live.touchEditor.touches')}
+        options={analysis.touches.map((other, index) => ({
+          value: index,
+          label: formatTouch(other, playersById),
+        }))}
+        value={targetIndex}
+        onSelect={onEditTouch}
+      />
+      {touch?.team === 'them' && taggedNumbers.length > 0 && (
+        <ChoiceGroup
+          label={translate('live.touchEditor.taggedBefore')}
+          options={taggedNumbers.map(number => ({
+            value: number,
+            label: String(number),
+          }))}
+          value={touch.opponentNumber ?? undefined}
+          onSelect={tagAndClose}
+        />
+      )}
+      {touch && (
+        <TouchFields
+          rally={rally}
+          touch={touch}
+          isRatable={findRatingTargetIndex(rally, analysis) === targetIndex}
+          playerIds={playerIds}
+          playersById={playersById}
+          onChange={onChangeTouch}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,10 @@
+import {createStylesHook, spacing} from 'theme';
+
+export const useStyles = createStylesHook(({isWide, padGap}) => ({
+  buttonGrid: {flexDirection: 'row', flexWrap: 'wrap', gap: padGap},
+  gridButton: {
+    flexGrow: 1,
+    flexBasis: isWide ? '23%' : '45%',
+    paddingHorizontal: spacing.xs,
+  },
+}));

@@ -1,0 +1,146 @@
+import type {RallyAnalysis, RallyContext} from 'types/analysis';
+import type {PassRating, Rally, Spot, Team} from 'types/rally';
+import type {TouchSummary} from 'formatting/touches';
+import {
+  findAlternativeReading,
+  findFreeBallTargetIndex,
+  findRatingTargetIndex,
+  findSpotTargetIndex,
+  type AlternativeReading,
+} from 'rules/rally/annotations';
+import {getSpot} from 'rules/zones';
+
+/** The open rally, or else the last finished one. */
+export interface LatestRally {
+  rally: Rally;
+  context: RallyContext;
+  analysis: RallyAnalysis;
+}
+
+export interface SpotPrompt {
+  sender: Team;
+  skill: 'serve' | 'attack';
+  spot: Spot | null;
+}
+
+export interface RatingPrompt {
+  /** Null when the strip rates their pass. */
+  passerId: string | null;
+  rating: PassRating | null;
+}
+
+export interface TrailTouch extends TouchSummary {
+  targetIndex: number;
+  isImplied: boolean;
+}
+
+/** The one button beside the trail. */
+export type TrailShortcut =
+  | {type: 'sentFree'; isEnabled: boolean; isSelected: boolean}
+  | ({type: 'alternative'; rallyId: string} & AlternativeReading)
+  | {type: 'tag'; targetIndex: number};
+
+export interface RallyView {
+  spotPrompt: SpotPrompt | null;
+  ratingPrompt: RatingPrompt | null;
+  trail: TrailTouch[];
+  trailShortcut: TrailShortcut;
+}
+
+const EMPTY_RALLY_VIEW: RallyView = {
+  spotPrompt: null,
+  ratingPrompt: null,
+  trail: [],
+  trailShortcut: {type: 'sentFree', isEnabled: false, isSelected: false},
+};
+
+function buildSpotPrompt({rally, analysis}: LatestRally): SpotPrompt | null {
+  const touch = analysis.touches[findSpotTargetIndex(rally, analysis) ?? -1];
+  return touch
+    ? {
+        sender: touch.team,
+        skill: touch.kind === 'serve' ? 'serve' : 'attack',
+        spot: getSpot(touch),
+      }
+    : null;
+}
+
+function buildRatingPrompt({
+  rally,
+  analysis,
+}: LatestRally): RatingPrompt | null {
+  const touch = analysis.touches[findRatingTargetIndex(rally, analysis) ?? -1];
+  return touch
+    ? {
+        passerId: touch.isReception ? touch.playerId : null,
+        rating: touch.rating,
+      }
+    : null;
+}
+
+/** An implied touch is listed only when it decided the rally. */
+function buildTrail({analysis}: LatestRally): TrailTouch[] {
+  return analysis.touches.flatMap(
+    (
+      {team, playerId, kind, rating, opponentNumber, touchIndex, result},
+      targetIndex,
+    ) => {
+      const isImplied = touchIndex === null;
+      return isImplied && result === 'inPlay'
+        ? []
+        : [
+            {
+              team,
+              playerId,
+              kind,
+              rating,
+              opponentNumber,
+              targetIndex,
+              isImplied,
+            },
+          ];
+    },
+  );
+}
+
+function buildTrailShortcut({
+  rally,
+  context,
+  analysis,
+}: LatestRally): TrailShortcut {
+  const alternative = findAlternativeReading(
+    rally,
+    analysis,
+    context.frontRowIds,
+  );
+  if (alternative) {
+    return {type: 'alternative', rallyId: rally.id, ...alternative};
+  }
+  const tagIndex = analysis.touches.findIndex(
+    ({team, kind, isAttackAttempt, result}) =>
+      team === 'them' &&
+      result !== 'inPlay' &&
+      (isAttackAttempt || kind === 'serve'),
+  );
+  if (tagIndex >= 0) {
+    return {type: 'tag', targetIndex: tagIndex};
+  }
+  const touch = analysis.touches[findFreeBallTargetIndex(analysis) ?? -1];
+  return {
+    type: 'sentFree',
+    isEnabled: touch !== undefined,
+    isSelected: touch?.kind === 'freeball',
+  };
+}
+
+export function buildRallyView(latest: LatestRally | null): RallyView {
+  if (latest === null) {
+    return EMPTY_RALLY_VIEW;
+  }
+  return {
+    spotPrompt: buildSpotPrompt(latest),
+    ratingPrompt: buildRatingPrompt(latest),
+    trail: buildTrail(latest),
+    trailShortcut: buildTrailShortcut(latest),
+  };
+}
