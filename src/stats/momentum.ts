@@ -1,0 +1,107 @@
+import type {TeamCounts} from 'types/match';
+import type {Team} from 'types/rally';
+import type {SetSnapshot} from 'types/state';
+
+import type {AnalyzedSet} from './analyzeMatch';
+import {POINT_CAUSES, type PointCause} from './totals';
+
+const MIN_RUN_LENGTH = 3;
+const RECENT_POINT_COUNT = 7;
+
+/** Consecutive points of a set: a run by one team or, failing that, the latest few. */
+export interface Momentum {
+  isRun: boolean;
+  /** The score and rotation before the first of the points. */
+  start: SetSnapshot;
+  points: TeamCounts;
+  /** The team that won more of the points; the opponent on a tie. */
+  leadingTeam: Team;
+  /** How `leadingTeam` won its points, most frequent first. */
+  causes: {cause: PointCause; count: number}[];
+}
+
+interface ScoredPoint {
+  team: Team;
+  cause: PointCause;
+  before: SetSnapshot;
+  after: SetSnapshot;
+}
+
+function listScoredPoints({state, rallies}: AnalyzedSet): ScoredPoint[] {
+  const causesByRallyId = new Map(
+    rallies.map(({entry, analysis}) => [entry.event.id, analysis.cause]),
+  );
+  return state.entries.flatMap(({event, before, after}) => {
+    const team = 'pointTo' in event ? event.pointTo : null;
+    const cause =
+      event.type === 'barePoint' ? event.cause : causesByRallyId.get(event.id);
+    return team && cause ? [{team, cause, before, after}] : [];
+  });
+}
+
+/** A score adjustment hides points of unknown order, so no sequence continues across one. */
+function splitIntoSequences(
+  points: readonly ScoredPoint[],
+  canContinue: (previous: ScoredPoint, next: ScoredPoint) => boolean,
+): ScoredPoint[][] {
+  const sequences: ScoredPoint[][] = [];
+  points.forEach((point, index) => {
+    const previous = points[index - 1];
+    if (
+      previous?.after.usScore === point.before.usScore &&
+      previous.after.themScore === point.before.themScore &&
+      canContinue(previous, point)
+    ) {
+      sequences.at(-1)?.push(point);
+    } else {
+      sequences.push([point]);
+    }
+  });
+  return sequences;
+}
+
+function summarizePoints(
+  points: readonly ScoredPoint[],
+  isRun: boolean,
+): Momentum | null {
+  const [firstPoint] = points;
+  if (firstPoint === undefined) {
+    return null;
+  }
+  const usCount = points.filter(({team}) => team === 'us').length;
+  const themCount = points.length - usCount;
+  const leadingTeam = usCount > themCount ? 'us' : 'them';
+  const causes = POINT_CAUSES.map(cause => ({
+    cause,
+    count: points.filter(
+      point => point.team === leadingTeam && point.cause === cause,
+    ).length,
+  }));
+  return {
+    isRun,
+    start: firstPoint.before,
+    points: {us: usCount, them: themCount},
+    leadingTeam,
+    causes: causes
+      .filter(({count}) => count > 0)
+      .sort((left, right) => right.count - left.count),
+  };
+}
+
+/** The current run of a live set or the longest run of a finished one. Null before the first point. */
+export function findMomentum(set: AnalyzedSet): Momentum | null {
+  const points = listScoredPoints(set);
+  const streaks = splitIntoSequences(
+    points,
+    (previous, next) => previous.team === next.team,
+  );
+  if (set.state.status === 'final') {
+    streaks.sort((left, right) => left.length - right.length);
+  }
+  const streak = streaks.at(-1) ?? [];
+  if (streak.length >= MIN_RUN_LENGTH) {
+    return summarizePoints(streak, true);
+  }
+  const latestPoints = splitIntoSequences(points, () => true).at(-1) ?? [];
+  return summarizePoints(latestPoints.slice(-RECENT_POINT_COUNT), false);
+}
