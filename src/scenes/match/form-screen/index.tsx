@@ -1,0 +1,97 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {Button} from 'components/Button';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {useTokens} from 'theme';
+
+import {useStyles} from './styles';
+
+interface FormScreenProps {
+  title: string;
+  subtitle: string;
+  dialog: ReactNode;
+  firstPane: ReactNode;
+  secondPane: ReactNode;
+  /** Pinned below the panes. */
+  notice?: ReactNode;
+  submitLabel: string;
+  /** Disables the submit button and says why. */
+  disabledReason?: string | null;
+  isSubmitting?: boolean;
+  onSubmit: () => void;
+}
+
+/** Two panes, side by side in a wide window and stacked otherwise, and a pinned submit button. */
+export function FormScreen({
+  title,
+  subtitle,
+  dialog,
+  firstPane,
+  secondPane,
+  notice,
+  submitLabel,
+  disabledReason = null,
+  isSubmitting = false,
+  onSubmit,
+}: FormScreenProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {isWide, isTablet} = useTokens();
+  // A phone in landscape has no height to spare for a footer.
+  const submitsFromHeader = isWide && !isTablet;
+  const submitButton = (
+    <Button
+      tone="accent"
+      label={submitLabel}
+      disabled={disabledReason !== null || isSubmitting}
+      onPress={() => onSubmit()}
+      style={styles.submitButton}
+    />
+  );
+  const footer = (
+    <>
+      {notice}
+      <View style={styles.submitRow}>
+        {disabledReason !== null && (
+          <Text variant="label" tone="gold" align="center" aria-live="polite">
+            {disabledReason}
+          </Text>
+        )}
+        {submitButton}
+      </View>
+    </>
+  );
+  const renderPane = (content: ReactNode): ReactElement => (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.pane}
+      contentContainerStyle={styles.paneContent}>
+      {content}
+    </ScrollView>
+  );
+  return (
+    <Screen
+      title={title}
+      subtitle={submitsFromHeader ? (disabledReason ?? subtitle) : subtitle}
+      onBack={navigation.goBack}
+      actions={submitsFromHeader && submitButton}
+      footer={submitsFromHeader ? notice : footer}
+      dialog={dialog}
+      scrolls={!isWide}>
+      {isWide ? (
+        <View style={styles.panes}>
+          {renderPane(firstPane)}
+          {renderPane(secondPane)}
+        </View>
+      ) : (
+        <>
+          {firstPane}
+          {secondPane}
+        </>
+      )}
+    </Screen>
+  );
+}

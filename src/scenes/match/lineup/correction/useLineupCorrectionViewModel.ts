@@ -1,0 +1,83 @@
+import {useState, type ReactElement} from 'react';
+
+import type {Match} from 'types/match';
+import type {Refusal} from 'types/refusal';
+import type {SetLog} from 'types/set';
+import type {Conflict} from 'types/state';
+import {useMatchState, type OpenMatch} from 'context/match';
+import type {MatchAction} from 'operations/actions/types';
+import {findNewConflicts} from 'rules/newConflicts';
+import {extractSetSetup} from 'rules/setSetup';
+import {useActionSubmission} from 'scenes/match/form-screen/useActionSubmission';
+import {
+  useLineupEditor,
+  type LineupEditor,
+} from 'scenes/match/lineup-editor/useLineupEditor';
+
+interface LineupCorrectionViewModel {
+  match: Match;
+  editor: LineupEditor;
+  /** Not empty while a correction waits for confirmation. */
+  conflicts: Conflict[];
+  refusal: Refusal | null;
+  discardDialog: ReactElement | null;
+  onSave: () => void;
+  onSaveWithConflicts: () => void;
+  onSaveAndRerotate: () => void;
+  onDismissConflicts: () => void;
+}
+
+export function useLineupCorrectionViewModel(
+  {recorder, players}: OpenMatch,
+  set: SetLog,
+): LineupCorrectionViewModel {
+  const state = useMatchState(recorder);
+  const {match} = state.log;
+  // Inactive players are offered too, since they can have played in this set.
+  const editor = useLineupEditor(
+    extractSetSetup(set),
+    players,
+    Math.max(match.rules.liberoLimit, set.liberoIds.length),
+  );
+  const {guard, refusal, submitActions} = useActionSubmission(
+    recorder,
+    editor.isDirty,
+  );
+  const [conflicts, setConflicts] = useState<Conflict[]>([]);
+  const correction: MatchAction | null = editor.setup && {
+    type: 'correctSetSetup',
+    setIndex: set.index,
+    setup: editor.setup,
+  };
+
+  const saveCorrection = (...followingActions: MatchAction[]): void => {
+    setConflicts([]);
+    if (correction !== null) {
+      submitActions(correction, ...followingActions);
+    }
+  };
+
+  const onSave = (): void => {
+    const preview = correction ? recorder.preview(correction) : state;
+    const newConflicts =
+      typeof preview === 'string' ? [] : findNewConflicts(state, preview);
+    if (newConflicts.length > 0) {
+      setConflicts(newConflicts);
+    } else {
+      saveCorrection();
+    }
+  };
+
+  return {
+    match,
+    editor,
+    conflicts,
+    refusal,
+    discardDialog: guard.dialog,
+    onSave,
+    onSaveWithConflicts: () => saveCorrection(),
+    onSaveAndRerotate: () =>
+      saveCorrection({type: 'rerotateSet', setIndex: set.index}),
+    onDismissConflicts: () => setConflicts([]),
+  };
+}
