@@ -34,6 +34,7 @@ const ALLOWED_IMPORTS = {
   repositories: ['types'],
   data: ['types', 'rules', 'validation', 'repositories'],
   services: ['types', 'configuration', 'repositories'],
+  'services/device': [...TEXT, 'services', 'data', 'theme', 'components'],
   operations: LOGIC,
   theme: ['configuration'],
   components: [...TEXT, 'theme'],
@@ -88,5 +89,8 @@ module.exports = [
     files: [`src/${layer}/**`],
     rules: buildLayerRule(layer, [NATIVE_ONLY_IMPORTS]),
   })),
-  {files: ['src/services/device/**'], rules: buildLayerRule('services', [])},
+  {
+    files: ['src/services/device/**'],
+    rules: buildLayerRule('services/device', []),
+  },
 ];

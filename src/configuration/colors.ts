@@ -1,6 +1,7 @@
 export const colors = {
   transparent: 'transparent',
   page: '#000000',
+  paper: '#FFFFFF',
   panel: '#050505',
   console: '#0F1013',
   tile: '#17181C',

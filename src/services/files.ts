@@ -44,7 +44,7 @@ export interface FileSender {
 }
 
 export interface ViewCapture {
-  /** Renders a mounted view to a PNG. */
+  /** Renders a mounted view to a PNG. The view needs a background color and `collapsable={false}`. */
   captureView(view: View, fileName: string): Promise<CachedFile>;
 }
 
