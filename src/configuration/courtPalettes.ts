@@ -9,7 +9,7 @@ export interface CourtPalette {
   text: string;
   /** `text` keeps a contrast of 4.5 on it. */
   heat: string;
-  markers: {point: string; inPlay: string; error: string; blocked: string};
+  markers: {point: string; inPlay: string; error: string};
   fontFamily: string;
 }
 
@@ -24,7 +24,6 @@ export const SCREEN_COURT_PALETTE: CourtPalette = {
     point: colors.greenOutline,
     inPlay: colors.textMuted,
     error: colors.accentOutline,
-    blocked: colors.amberOutline,
   },
   fontFamily: fonts.extraBold,
 };
@@ -40,7 +39,6 @@ export const PRINT_COURT_PALETTE: CourtPalette = {
     point: '#0A7D1C',
     inPlay: '#666666',
     error: colors.accent,
-    blocked: '#8A6100',
   },
   fontFamily: 'Helvetica, Arial, sans-serif',
 };

@@ -24,12 +24,7 @@ const MARKER_RADIUS = 5;
 const DENSE_MARKER_RADIUS = 3;
 const DENSE_SPOT_COUNT = 150;
 /** Later results are painted over earlier ones. */
-const PAINT_ORDER: readonly SpotResult[] = [
-  'inPlay',
-  'blocked',
-  'error',
-  'point',
-];
+const PAINT_ORDER: readonly SpotResult[] = ['inPlay', 'error', 'point'];
 
 function getCourtTop(half: Team): number {
   return half === 'us' ? NET_BAND : OUT_BAND;
@@ -52,7 +47,7 @@ export function listZoneCells(half: Team): (Spot & {zone: number})[] {
   }));
 }
 
-/** A disc for a point, a triangle for a ball in play, a cross for an error and a square for a block. */
+/** A disc for a point, a triangle for a ball in play and a cross for an error. */
 function buildMarkerPath(
   result: SpotResult,
   {x, y}: Spot,
@@ -66,8 +61,6 @@ function buildMarkerPath(
       return `M${x} ${y - radius}l${radius} ${size}h${-size}z`;
     case 'error':
       return `M${x - radius} ${y - radius}l${size} ${size}m0 ${-size}l${-size} ${size}`;
-    case 'blocked':
-      return `M${x - radius} ${y - radius}h${size}v${size}h${-size}z`;
   }
 }
 

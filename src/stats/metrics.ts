@@ -1,14 +1,14 @@
 import type {PassRating, Team} from 'types/rally';
 
+import type {AnalyzedSet} from './analyzeMatch';
 import {countRally, type AnalyzedRally} from './countRally';
-import {countObservations} from './measures';
+import {countObservations, type Statistic} from './measures';
 import {PLAYER_STATISTICS, type PlayerStatisticId} from './playerStatistics';
 import {
   ROTATION_STATISTICS,
   type RotationStatisticId,
 } from './rotationStatistics';
 import {filterSpots, type SpotFilter} from './spots';
-import {sumPlayerCounts, sumRotationCounts} from './sum';
 import {createTotals, type PointCause, type Totals} from './totals';
 
 export interface PlayerMetric {
@@ -23,16 +23,22 @@ export interface RotationMetric {
   statisticId: RotationStatisticId;
 }
 
-/**
- * Identifies one number of a report. `source` names a field of `Totals`, and a
- * null `rowKey` selects the sum of its rows.
- */
-export type Metric =
+/** `source` names a field of `Totals`, and a null `rowKey` selects all of its rows. */
+type CountedMetric =
   | PlayerMetric
   | RotationMetric
   | {source: 'sideOutsByPassRating'; rowKey: PassRating}
   | {source: 'points'; team: Team; rowKey: PointCause | null}
   | {source: 'spots'; filter: SpotFilter};
+
+interface RunMetric {
+  source: 'run';
+  team: Team;
+  eventIds: string[];
+}
+
+/** Identifies one number of a report. `matchIds` narrows it to some of the report's matches. */
+export type Metric = (CountedMetric | RunMetric) & {matchIds?: string[]};
 
 function selectRows<Key extends string | number, Row>(
   table: Record<Key, Row>,
@@ -44,24 +50,27 @@ function selectRows<Key extends string | number, Row>(
   return rowKey in table ? [table[rowKey]] : [];
 }
 
-function hasObservations(totals: Totals, metric: Metric): boolean {
+function isObservedInRows<Counts>(
+  statistic: Statistic<Counts>,
+  rows: Counts[],
+): boolean {
+  return rows.some(counts => countObservations(statistic(counts, counts)) > 0);
+}
+
+function hasObservations(totals: Totals, metric: CountedMetric): boolean {
   switch (metric.source) {
     case 'players':
-    case 'opponents': {
-      const counts = sumPlayerCounts(
+    case 'opponents':
+      return isObservedInRows(
+        PLAYER_STATISTICS[metric.statisticId],
         selectRows(totals[metric.source], metric.rowKey),
       );
-      const measure = PLAYER_STATISTICS[metric.statisticId](counts, counts);
-      return countObservations(measure) > 0;
-    }
     case 'rotations':
-    case 'setterZones': {
-      const counts = sumRotationCounts(
+    case 'setterZones':
+      return isObservedInRows(
+        ROTATION_STATISTICS[metric.statisticId],
         selectRows(totals[metric.source], metric.rowKey),
       );
-      const measure = ROTATION_STATISTICS[metric.statisticId](counts, counts);
-      return countObservations(measure) > 0;
-    }
     case 'sideOutsByPassRating':
       return totals.sideOutsByPassRating[metric.rowKey].receives > 0;
     case 'points':
@@ -74,11 +83,20 @@ function hasObservations(totals: Totals, metric: Metric): boolean {
 }
 
 /** Runs the report's own counters on `rally` alone, so a rally list always agrees with its number. */
-export function contributesToMetric(
-  rally: AnalyzedRally,
-  metric: Metric,
-): boolean {
+function contributesToMetric(rally: AnalyzedRally, metric: Metric): boolean {
+  if (metric.source === 'run') {
+    return metric.eventIds.includes(rally.entry.event.id);
+  }
   const totals = createTotals();
   countRally(totals, rally);
   return hasObservations(totals, metric);
+}
+
+export function findMetricRallies(
+  sets: readonly AnalyzedSet[],
+  metric: Metric,
+): AnalyzedRally[] {
+  return sets.flatMap(({rallies}) =>
+    rallies.filter(rally => contributesToMetric(rally, metric)),
+  );
 }

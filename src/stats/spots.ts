@@ -4,7 +4,8 @@ import {findZone} from 'rules/zones';
 
 import type {SpotRecord} from './totals';
 
-export const SPOT_RESULTS = ['point', 'inPlay', 'error', 'blocked'] as const;
+/** A blocked attack has no spot. */
+export const SPOT_RESULTS = ['point', 'inPlay', 'error'] as const;
 export type SpotResult = (typeof SPOT_RESULTS)[number];
 
 export interface ChartSpot extends Spot {

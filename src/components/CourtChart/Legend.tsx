@@ -61,7 +61,7 @@ export function Legend({
   const styles = useStyles();
   const outCount = spots.filter(isOutOfBounds).length;
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, onSelect && styles.buttonLegend]}>
       {listLegendEntries(spots, skill).map(({result, text}) => (
         <LegendItem
           key={result}

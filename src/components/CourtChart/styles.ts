@@ -1,6 +1,6 @@
 import {colors} from 'configuration/colors';
 import {CHART_HEIGHT, CHART_WIDTH, ZONE_SIZE} from 'formatting/courtChartSvg';
-import {createStylesHook, spacing} from 'theme';
+import {createStylesHook, MIN_TOUCH_SIZE, spacing} from 'theme';
 
 export const useStyles = createStylesHook(({isTablet}) => ({
   chart: {
@@ -23,5 +23,7 @@ export const useStyles = createStylesHook(({isTablet}) => ({
     justifyContent: 'center',
     columnGap: spacing.md,
   },
+  // Keeps its height when a filter leaves no entries, so the controls below stay in position.
+  buttonLegend: {minHeight: MIN_TOUCH_SIZE},
   legendItem: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 }));

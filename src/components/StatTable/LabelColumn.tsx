@@ -32,6 +32,7 @@ export function LabelColumn({
         </Text>
       </Touchable>
       {rows.map((row, rowIndex) => {
+        const label = row.shortLabel ?? row.label;
         const style = [styles.labelCell, getRowStyle(row, rowIndex)];
         return onRowPress && table.rows.includes(row) ? (
           <Touchable
@@ -39,13 +40,13 @@ export function LabelColumn({
             onPress={() => onRowPress(row.key)}
             style={style}>
             <Text variant="bodyStrong" numberOfLines={1} style={styles.link}>
-              {row.label}
+              {label}
             </Text>
           </Touchable>
         ) : (
           <View key={row.key} style={style}>
             <Text variant="bodyStrong" numberOfLines={1}>
-              {row.label}
+              {label}
             </Text>
           </View>
         );

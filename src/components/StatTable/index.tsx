@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {Text} from 'components/Text';
@@ -22,7 +22,7 @@ interface StatTableProps {
  * A sortable table whose labels stay fixed while the values scroll sideways.
  * It extends into the horizontal padding of the `Panel` that holds it.
  */
-export function StatTable({
+export const StatTable = memo(function StatTableView({
   table,
   hint,
   onRowPress,
@@ -65,4 +65,4 @@ export function StatTable({
       </View>
     </View>
   );
-}
+});

@@ -25,6 +25,8 @@ export interface ReportCell {
 export interface ReportRow {
   key: string;
   label: string;
+  /** Replaces `label` where space is short. */
+  shortLabel?: string;
   /** One for each of the table's columns, at the same index. */
   cells: ReportCell[];
 }
@@ -38,6 +40,11 @@ export interface ReportTable {
   rows: ReportRow[];
   /** Team and Total rows, which stay last however `rows` is sorted. */
   footerRows: ReportRow[];
+}
+
+export interface TableTotal {
+  column: ReportColumn;
+  cell: ReportCell;
 }
 
 export const TOTAL_ROW_KEY = 'total';
@@ -69,4 +76,25 @@ export function buildTotalRow(cells: ReportCell[]): ReportRow {
 /** "6 of 10, 60%", or the text alone for a count. */
 export function formatCell({text, detail}: ReportCell): string {
   return detail === null ? text : `${detail}, ${text}`;
+}
+
+/** The cells of the Total row, each with its column. */
+export function listTableTotals({
+  columns,
+  footerRows,
+}: ReportTable): TableTotal[] {
+  const totalRow = footerRows.find(({key}) => key === TOTAL_ROW_KEY);
+  return columns.flatMap((column, index) => {
+    const cell = totalRow?.cells[index];
+    return cell ? [{column, cell}] : [];
+  });
+}
+
+/** One cell for each of `table.rows`. */
+export function listColumnCells(
+  {columns, rows}: ReportTable,
+  columnId: string,
+): ReportCell[] {
+  const columnIndex = columns.findIndex(({id}) => id === columnId);
+  return rows.flatMap(({cells}) => cells[columnIndex] ?? []);
 }

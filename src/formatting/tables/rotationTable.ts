@@ -43,6 +43,7 @@ export function buildRotationTable(
     rows: ROTATIONS.map(number => ({
       key: String(number),
       label: translate(`reports.rowLabels.${source}`, {number}),
+      shortLabel: translate(`reports.shortRowLabels.${source}`, {number}),
       cells: buildCells(
         number,
         totals[source][number] ?? createRotationCounts(),

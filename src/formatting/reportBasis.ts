@@ -1,0 +1,70 @@
+import type {SetState} from 'types/state';
+import {translate} from 'i18n';
+import type {Report} from 'stats/report';
+
+import {formatMatchDate} from './dates';
+import {formatTeamName} from './names';
+import {formatScore} from './numbers';
+import {joinDetails} from './seasons';
+
+/** "Falcons vs Eastside · Tue, Sep 1, 2026 · Set 2: 25–20", or the team, season and match count. */
+export function describeReportSubject({
+  scope,
+  season,
+  matches,
+  sets,
+}: Report): string {
+  const team = formatTeamName(season);
+  const match = matches[0]?.state.log.match;
+  if (scope === 'season' || match === undefined) {
+    return joinDetails([
+      team,
+      season.name,
+      translate('reports.basis.matches', {count: matches.length}),
+    ]);
+  }
+  return joinDetails([
+    translate('reports.basis.teams', {
+      team,
+      opponent: match.opponent || translate('volleyball.opponent'),
+    }),
+    formatMatchDate(match.date),
+    ...sets
+      .filter(({state}) => state.log.recorded)
+      .map(({state}) => formatSetScore(state)),
+  ]);
+}
+
+/** "Set 2: 25–20". */
+export function formatSetScore({log, current}: SetState): string {
+  return translate('reports.basis.setScore', {
+    number: log.index + 1,
+    score: formatScore(current.usScore, current.themScore),
+  });
+}
+
+/** "Based on 176 rallies in 4 sets". */
+export function describeReportBasis({totals}: Report): string {
+  return translate('reports.basis.summary', {
+    rallies: translate('reports.rallyCount', {count: totals.rallyCount}),
+    count: totals.setCount,
+  });
+}
+
+/** One sentence for each kind of play that the report covers partly or not at all. */
+export function listRecordingGaps({totals, sets}: Report): string[] {
+  const recordedSets = sets.filter(({state}) => state.log.recorded);
+  const unrecordedPointCount = recordedSets.reduce(
+    (sum, {totals: {points}}) =>
+      sum + points.us.unrecorded + points.them.unrecorded,
+    0,
+  );
+  const gaps = [
+    {kind: 'endingOnlyRallies', count: totals.endingOnlyRallyCount},
+    {kind: 'unrecordedPoints', count: unrecordedPointCount},
+    {kind: 'unrecordedSets', count: sets.length - recordedSets.length},
+  ] as const;
+  return gaps
+    .filter(({count}) => count > 0)
+    .map(({kind, count}) => translate(`reports.basis.${kind}`, {count}));
+}

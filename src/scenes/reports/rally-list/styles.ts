@@ -1,0 +1,3 @@
+import {createStylesHook, spacing} from 'theme';
+
+export const useStyles = createStylesHook(() => ({list: {gap: spacing.sm}}));
