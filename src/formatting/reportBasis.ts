@@ -23,15 +23,20 @@ export function describeReportSubject({
       translate('reports.basis.matches', {count: matches.length}),
     ]);
   }
+  const setScores = sets
+    .filter(({state}) => state.log.recorded)
+    .map(({state}) =>
+      scope === 'set'
+        ? formatSetScore(state)
+        : formatScore(state.current.usScore, state.current.themScore),
+    );
   return joinDetails([
     translate('reports.basis.teams', {
       team,
       opponent: match.opponent || translate('volleyball.opponent'),
     }),
     formatMatchDate(match.date),
-    ...sets
-      .filter(({state}) => state.log.recorded)
-      .map(({state}) => formatSetScore(state)),
+    setScores.join(', '),
   ]);
 }
 

@@ -57,6 +57,7 @@ export const PLAYER_STATISTICS = {
   attackAttempts: defineCount(({attack}) => attack.attempts),
   efficiency: defineEfficiency(getFullyRecordedAttack),
   killsPerSet: definePerSetRate(({attack}) => attack.kills),
+  killShare: defineShare(({attack}) => attack.kills),
   receptionEfficiency: defineEfficiency(counts => counts.receptionAttack),
   transitionEfficiency: defineEfficiency(counts => counts.transitionAttack),
   setShare: defineShare(counts => counts.setsReceived),

@@ -22,6 +22,7 @@ export interface LegendProps {
 
 interface LegendItemProps {
   text: string;
+  /** The result whose marker precedes the text. */
   result?: SpotResult;
   onPress?: () => void;
 }
@@ -59,20 +60,25 @@ export function Legend({
   onSelect,
 }: LegendProps): ReactElement {
   const styles = useStyles();
-  const outCount = spots.filter(isOutOfBounds).length;
+  const outSpots = spots.filter(isOutOfBounds);
+  const markedSpots = mode === 'heatMap' ? outSpots : spots;
   return (
     <View style={[styles.legend, onSelect && styles.buttonLegend]}>
       {listLegendEntries(spots, skill).map(({result, text}) => (
         <LegendItem
           key={result}
           text={text}
-          result={result}
+          result={
+            markedSpots.some(spot => spot.result === result)
+              ? result
+              : undefined
+          }
           onPress={onSelect && (() => onSelect({result}))}
         />
       ))}
-      {mode === 'heatMap' && outCount > 0 && (
+      {mode === 'heatMap' && outSpots.length > 0 && (
         <LegendItem
-          text={formatZoneCount(null, outCount)}
+          text={formatZoneCount(null, outSpots.length)}
           onPress={onSelect && (() => onSelect({zone: null}))}
         />
       )}

@@ -1,6 +1,7 @@
 import {memo, type ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
+import {HorizontalScroller} from 'components/HorizontalScroller';
 import {Text} from 'components/Text';
 import type {ReportTable} from 'formatting/tables/reportTable';
 import {translate} from 'i18n';
@@ -46,11 +47,7 @@ export const StatTable = memo(function StatTableView({
           onHeadingPress={onResetSort}
           onRowPress={onRowPress}
         />
-        <ScrollView
-          horizontal
-          persistentScrollbar
-          indicatorStyle="white"
-          contentContainerStyle={styles.valueColumns}>
+        <HorizontalScroller style={styles.valueColumns}>
           {table.columns.map((column, columnIndex) => (
             <ValueColumn
               key={column.id}
@@ -61,7 +58,7 @@ export const StatTable = memo(function StatTableView({
               onSort={onSort}
             />
           ))}
-        </ScrollView>
+        </HorizontalScroller>
       </View>
     </View>
   );

@@ -30,7 +30,7 @@ export const useStyles = createStylesHook(
       paddingRight: isWide ? spacing.md : spacing.xs,
     },
     link: {textDecorationLine: 'underline'},
-    valueColumns: {flexGrow: 1},
+    valueColumns: {flex: 1},
     valueColumn: {flexGrow: 1, minWidth: MIN_TOUCH_SIZE},
     valueCell: {
       alignItems: 'center',

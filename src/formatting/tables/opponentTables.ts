@@ -38,10 +38,11 @@ function buildTaggedTable(
       };
 }
 
+/** Has no efficiency: attacks kept in play are rarely tagged, so a hitter's would be inflated. */
 export function buildOpponentAttackTable(report: Report): ReportTable {
   return buildTaggedTable(report, {
     title: translate('reports.tables.opponentAttack'),
-    columnIds: ['kills', 'attackErrors', 'attackAttempts', 'efficiency'],
+    columnIds: ['kills', 'attackErrors', 'killShare'],
     includesRow: ({attack}) => attack.attempts > 0,
   });
 }
@@ -70,7 +71,14 @@ export function buildOpponentErrorTable(report: Report): ReportTable {
   return buildPlayerTable(report, {
     title: translate('reports.tables.opponentErrors'),
     source: 'opponents',
-    columnIds: ['blocks', 'attackErrors', 'serveErrors', 'receptionErrors'],
+    columnIds: [
+      'efficiency',
+      'aces',
+      'blocks',
+      'attackErrors',
+      'serveErrors',
+      'receptionErrors',
+    ],
     includesRow: () => false,
   });
 }

@@ -138,7 +138,7 @@ export const reports = {
     opponentAttack: 'Their hitters',
     opponentServe: 'Their servers',
     serveTargets: 'Whom they serve',
-    opponentErrors: 'Their blocks and errors',
+    opponentErrors: 'Their hitting, blocks and errors',
     opponentComparison: 'By opponent',
   },
   table: {

@@ -41,17 +41,22 @@ export const statistics = {
     name: 'Kills per set',
     explanation: 'Kills divided by sets played.',
   },
+  killShare: {
+    abbreviation: 'Share',
+    name: 'Share of kills',
+    explanation: 'The player’s share of the team’s kills.',
+  },
   receptionEfficiency: {
     abbreviation: 'Off reception',
     name: 'Hitting off reception',
     explanation:
-      'Efficiency of the first attack after their serve, over kills–errors–attempts.',
+      'Efficiency of the first attack after their serve. The counts are kills–errors–attempts.',
   },
   transitionEfficiency: {
     abbreviation: 'In transition',
     name: 'Hitting in transition',
     explanation:
-      'Efficiency of every other attack, over kills–errors–attempts.',
+      'Efficiency of every other attack. The counts are kills–errors–attempts.',
   },
   setShare: {
     abbreviation: 'Share',

@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Chip} from 'components/Chip';
 import type {ChoiceOption} from 'components/ChoiceGroup';
+import {HorizontalScroller} from 'components/HorizontalScroller';
 
 import {useStyles} from './styles';
 
@@ -43,12 +44,9 @@ export function ChipRow<Value extends string | number | undefined>({
       {wraps ? (
         chips
       ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.scrollingChips}>
+        <HorizontalScroller contentStyle={styles.scrollingChips}>
           {chips}
-        </ScrollView>
+        </HorizontalScroller>
       )}
     </View>
   );

@@ -13,5 +13,5 @@ export const useStyles = createStylesHook(({isWide}) => ({
     borderColor: colors.outlineTile,
     backgroundColor: colors.console,
   },
-  wideTile: {minWidth: isWide ? '22%' : '45%'},
+  wideTile: {minWidth: isWide ? '30%' : '45%'},
 }));
