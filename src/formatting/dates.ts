@@ -26,3 +26,8 @@ export function formatElapsedTime(totalSeconds: number): string {
     ? `${hours}:${format(minutesAndSeconds, 'mm:ss')}`
     : format(minutesAndSeconds, 'm:ss');
 }
+
+/** "Sep 1". */
+export function formatShortDate(isoDate: string): string {
+  return format(parseISO(isoDate), 'MMM d');
+}
