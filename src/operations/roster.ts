@@ -45,16 +45,34 @@ export async function addPlayers(
   return players;
 }
 
-/** A player whom a match names is made inactive instead, and stays in its reports. */
-export async function removePlayer(
+export function updatePlayer(
+  {repository}: Runtime,
+  {id, seasonId}: Player,
+  changes: PlayerDetails & Pick<Player, 'active'>,
+): Promise<void> {
+  return repository.savePlayers([
+    {...createPlayer(id, seasonId, changes), active: changes.active},
+  ]);
+}
+
+/** Pending writes are stored first, because they may name the player. */
+export async function isPlayerInMatches(
   {repository, writeQueue}: Runtime,
   player: Player,
-): Promise<'deleted' | 'deactivated'> {
+): Promise<boolean> {
   await writeQueue.flushOrThrow();
-  if (await repository.isPlayerReferenced(player)) {
-    await repository.savePlayers([{...player, active: false}]);
+  return repository.isPlayerReferenced(player);
+}
+
+/** A player whom a match names is made inactive instead, and stays in its reports. */
+export async function removePlayer(
+  runtime: Runtime,
+  player: Player,
+): Promise<'deleted' | 'deactivated'> {
+  if (await isPlayerInMatches(runtime, player)) {
+    await runtime.repository.savePlayers([{...player, active: false}]);
     return 'deactivated';
   }
-  await repository.deletePlayer(player.id);
+  await runtime.repository.deletePlayer(player.id);
   return 'deleted';
 }

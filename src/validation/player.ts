@@ -4,10 +4,14 @@ import {POSITIONS, type Player} from 'types/player';
 import {translate} from 'i18n';
 
 export const MAX_PLAYER_NAME_LENGTH = 60;
-const JERSEY_PATTERN = /^\d{1,2}$/;
 
 export type PlayerValues = Pick<Player, 'jersey' | 'name' | 'positions'>;
+export type PlayerFormValues = PlayerValues & Pick<Player, 'active'>;
 export type JerseyOwner = Pick<Player, 'number' | 'name' | 'active'>;
+
+export function isValidJersey(jersey: string): boolean {
+  return /^\d{1,2}$/.test(jersey);
+}
 
 function describeJerseyConflict({number, name, active}: JerseyOwner): string {
   return translate(
@@ -24,7 +28,7 @@ export function createPlayerSchema(
     jersey: z
       .string()
       .trim()
-      .regex(JERSEY_PATTERN, {
+      .refine(isValidJersey, {
         error: translate('roster.errors.jerseyRange'),
         abort: true,
       })
@@ -48,4 +52,10 @@ export function createPlayerSchema(
       ),
     positions: z.array(z.enum(POSITIONS)),
   });
+}
+
+export function createPlayerFormSchema(
+  otherPlayers: readonly JerseyOwner[],
+): z.ZodType<PlayerFormValues, PlayerFormValues> {
+  return createPlayerSchema(otherPlayers).and(z.object({active: z.boolean()}));
 }

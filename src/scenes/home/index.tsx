@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {Page} from 'components/Screen/Page';
+import {BackupReminder} from 'scenes/backup/reminder';
 import {QueryContent} from 'scenes/shared/QueryContent';
 import {useTokens} from 'theme';
 
@@ -27,14 +28,17 @@ export function HomeScene(): ReactElement {
           <ScrollView
             style={styles.scrollView}
             contentContainerStyle={styles.content}>
-            {!isLandscape && <Hero />}
             <QueryContent query={viewModel.seasonsQuery}>
               {seasons => (
-                <SeasonList
-                  seasons={seasons}
-                  onOpenSeason={viewModel.onOpenSeason}
-                  onCreateSeason={viewModel.onCreateSeason}
-                />
+                <>
+                  {!isLandscape && <Hero />}
+                  <SeasonList
+                    seasons={seasons}
+                    onOpenSeason={viewModel.onOpenSeason}
+                    onCreateSeason={viewModel.onCreateSeason}
+                  />
+                  <BackupReminder />
+                </>
               )}
             </QueryContent>
           </ScrollView>

@@ -17,9 +17,9 @@ import {Volleyball} from './Volleyball';
 export const ILLUSTRATION_WIDTH = 320;
 export const ILLUSTRATION_HEIGHT = 164;
 
-const NET_TOP = 116;
+const NET_TOP = 131;
 const NET_CELL_SIZE = 10;
-const NET_ROW_COUNT = 4;
+const NET_ROW_COUNT = 3;
 const NET_PATH = [
   ...Array.from(
     {length: ILLUSTRATION_WIDTH / NET_CELL_SIZE},
@@ -32,7 +32,7 @@ const NET_PATH = [
       `M0 ${NET_TOP + (rowIndex + 1) * NET_CELL_SIZE}h${ILLUSTRATION_WIDTH}`,
   ),
 ].join('');
-const TRAIL_PATH = 'M22 92Q60 42 122 32M8 112Q52 66 108 56M50 106Q76 86 108 80';
+const TRAIL_PATH = 'M22 92Q60 42 118 32M8 112Q52 66 108 56M50 106Q76 86 108 80';
 
 /** A glowing ball on its way over the net. */
 export function RallyIllustration(): ReactElement {
@@ -61,7 +61,7 @@ export function RallyIllustration(): ReactElement {
           <Stop offset={1} stopColor={colors.gold} stopOpacity={1} />
         </LinearGradient>
       </Defs>
-      <Ellipse cx={160} cy={76} rx={112} ry={76} fill="url(#ballGlow)" />
+      <Ellipse cx={166} cy={72} rx={116} ry={72} fill="url(#ballGlow)" />
       <Path
         d={NET_PATH}
         stroke="url(#netFade)"
@@ -81,7 +81,7 @@ export function RallyIllustration(): ReactElement {
         strokeWidth={3}
         strokeLinecap="round"
       />
-      <G transform="translate(164 70) scale(0.98)">
+      <G transform="translate(166 68)">
         <Volleyball />
       </G>
     </Svg>
