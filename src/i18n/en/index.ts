@@ -10,6 +10,7 @@ import {practice} from './practice';
 import {rallyLog} from './rallyLog';
 import {reports} from './reports';
 import {roster} from './roster';
+import {rosterImport} from './rosterImport';
 import {season} from './season';
 import {seasonReport} from './seasonReport';
 import {sending} from './sending';
@@ -33,6 +34,7 @@ export const en = {
   rallyLog,
   reports,
   roster,
+  rosterImport,
   season,
   seasonReport,
   sending,
