@@ -3,36 +3,43 @@ import {translate} from 'i18n';
 import type {AnalyzedRally} from 'stats/countRally';
 
 import {formatElapsedTime} from './dates';
-import {formatPlayerId} from './names';
+import {formatTouch} from './touches';
 
-/** "Rally 18 · 5 served · Rot 3 · 12:40". */
-export function formatRallyFacts(
+/** "#5 served · Rot 3". */
+export function formatRallyServe(
   {entry, analysis}: AnalyzedRally,
   playersById: PlayersById,
 ): string {
-  const {servingTeam, rotation, videoSeconds} = entry.event;
+  const {servingTeam, rotation} = entry.event;
   const [serve] = analysis.touches;
   const server = serve && playersById.get(serve.playerId);
+  return server
+    ? translate('rallyLog.row.served.player', {jersey: server.jersey, rotation})
+    : translate(`rallyLog.row.served.${servingTeam}`, {rotation});
+}
+
+/** "Rally 18 · #5 served · Rot 3 · 12:40". */
+export function formatRallyFacts(
+  rally: AnalyzedRally,
+  playersById: PlayersById,
+): string {
+  const {event, after} = rally.entry;
   return [
-    translate('rallyLog.row.number', {number: entry.after.rallySeq}),
-    server
-      ? translate('rallyLog.row.served.player', {jersey: server.jersey})
-      : translate(`rallyLog.row.served.${servingTeam}`),
-    translate('rallyLog.row.rotation', {rotation}),
-    ...(videoSeconds === null ? [] : [formatElapsedTime(videoSeconds)]),
+    translate('rallyLog.row.number', {number: after.rallySeq}),
+    formatRallyServe(rally, playersById),
+    ...(event.videoSeconds === null
+      ? []
+      : [formatElapsedTime(event.videoSeconds)]),
   ].join(' · ');
 }
 
 /** The recorded touches in order. Empty for a rally that has only an outcome. */
 export function formatTouchTrail(
-  {analysis}: AnalyzedRally,
+  {analysis}: Pick<AnalyzedRally, 'analysis'>,
   playersById: PlayersById,
 ): string {
   return analysis.touches
     .filter(({touchIndex}) => touchIndex !== null)
-    .map(
-      ({playerId, kind}) =>
-        `${playersById.get(playerId)?.jersey ?? formatPlayerId(playerId, playersById)} ${translate(`volleyball.kinds.${kind}`)}`,
-    )
+    .map(touch => formatTouch(touch, playersById))
     .join(' › ');
 }
