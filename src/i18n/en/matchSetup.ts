@@ -90,6 +90,39 @@ export const matchSetup = {
     score: {us: 'Our score now', them: 'Their score now'},
     scorePlaceholder: 'Not begun',
   },
+  settings: {
+    title: 'Match settings',
+    manage: 'This match',
+    backUp: 'Back up match',
+    delete: 'Delete match',
+    deleteFailed: 'The match was not deleted. Try again. (%{reason})',
+    deleteTitle: 'Delete the match against %{opponent}?',
+    deleteMessage:
+      'The match of %{date} is removed with all of its rallies, and leaves the season’s reports. This cannot be undone.',
+  },
+  effects: {
+    title: 'This affects what was played',
+    confirm: 'Save changes',
+    includeFinishedSets: 'Apply to finished sets too',
+    includeFinishedSetsHint: 'Turn on if the format was wrong from the start.',
+    setEnds: 'Set %{number} ends now, at %{score}.',
+    setReopens: 'Set %{number} reopens at %{score}.',
+    setRescored: 'The score of set %{number} becomes %{score}.',
+    setKept: 'Set %{number} stays finished at %{score}.',
+    matchEnds: 'The match ends now, at %{score} in sets.',
+    matchReopens:
+      'The match reopens at %{score} in sets, and leaves the season’s reports until it is finished.',
+    afterSetEnd: {
+      one: '1 point now comes after the end of its set. It still counts, and is flagged in the Rally Log.',
+      other:
+        '%{count} points now come after the end of their set. They still count, and are flagged in the Rally Log.',
+    },
+    afterMatchEnd: {
+      one: '1 set now comes after the end of the match. It still counts, and is flagged in the Rally Log.',
+      other:
+        '%{count} sets now come after the end of the match. They still count, and are flagged in the Rally Log.',
+    },
+  },
   errors: {
     invalidFields: 'Correct the marked fields first.',
     invalidLateStart: 'Correct the marked fields under Late start.',

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
 import type {Match} from 'types/match';
@@ -31,6 +32,7 @@ export function useLineupCorrectionViewModel(
   {recorder, players}: OpenMatch,
   set: SetLog,
 ): LineupCorrectionViewModel {
+  const navigation = useNavigation();
   const state = useMatchState(recorder);
   const {match} = state.log;
   // Inactive players are offered too, since they can have played in this set.
@@ -57,7 +59,7 @@ export function useLineupCorrectionViewModel(
     }
   };
 
-  const onSave = (): void => {
+  const saveUnlessConflicting = (): void => {
     const preview = correction ? recorder.preview(correction) : state;
     const newConflicts =
       typeof preview === 'string' ? [] : findNewConflicts(state, preview);
@@ -74,7 +76,7 @@ export function useLineupCorrectionViewModel(
     conflicts,
     refusal,
     discardDialog: guard.dialog,
-    onSave,
+    onSave: editor.isDirty ? saveUnlessConflicting : navigation.goBack,
     onSaveWithConflicts: () => saveCorrection(),
     onSaveAndRerotate: () =>
       saveCorrection({type: 'rerotateSet', setIndex: set.index}),
