@@ -3,6 +3,12 @@ import type {Team} from 'types/rally';
 import type {SetSnapshot} from 'types/state';
 
 import type {AnalyzedSet} from './analyzeMatch';
+import {
+  listScoredPoints,
+  splitIntoRuns,
+  splitIntoSequences,
+  type ScoredPoint,
+} from './scoredPoints';
 import {POINT_CAUSES, type PointCause} from './totals';
 
 const MIN_RUN_LENGTH = 3;
@@ -18,46 +24,6 @@ export interface Momentum {
   leadingTeam: Team;
   /** How `leadingTeam` won its points, most frequent first. */
   causes: {cause: PointCause; count: number}[];
-}
-
-interface ScoredPoint {
-  team: Team;
-  cause: PointCause;
-  before: SetSnapshot;
-  after: SetSnapshot;
-}
-
-function listScoredPoints({state, rallies}: AnalyzedSet): ScoredPoint[] {
-  const causesByRallyId = new Map(
-    rallies.map(({entry, analysis}) => [entry.event.id, analysis.cause]),
-  );
-  return state.entries.flatMap(({event, before, after}) => {
-    const team = 'pointTo' in event ? event.pointTo : null;
-    const cause =
-      event.type === 'barePoint' ? event.cause : causesByRallyId.get(event.id);
-    return team && cause ? [{team, cause, before, after}] : [];
-  });
-}
-
-/** A score adjustment hides points of unknown order, so no sequence continues across one. */
-function splitIntoSequences(
-  points: readonly ScoredPoint[],
-  canContinue: (previous: ScoredPoint, next: ScoredPoint) => boolean,
-): ScoredPoint[][] {
-  const sequences: ScoredPoint[][] = [];
-  points.forEach((point, index) => {
-    const previous = points[index - 1];
-    if (
-      previous?.after.usScore === point.before.usScore &&
-      previous.after.themScore === point.before.themScore &&
-      canContinue(previous, point)
-    ) {
-      sequences.at(-1)?.push(point);
-    } else {
-      sequences.push([point]);
-    }
-  });
-  return sequences;
 }
 
 function summarizePoints(
@@ -91,10 +57,7 @@ function summarizePoints(
 /** The current run of a live set or the longest run of a finished one. Null before the first point. */
 export function findMomentum(set: AnalyzedSet): Momentum | null {
   const points = listScoredPoints(set);
-  const streaks = splitIntoSequences(
-    points,
-    (previous, next) => previous.team === next.team,
-  );
+  const streaks = splitIntoRuns(points);
   if (set.state.status === 'final') {
     streaks.sort((left, right) => left.length - right.length);
   }

@@ -1,6 +1,9 @@
 import type {Team} from 'types/rally';
 import type {SetSnapshot, SetState} from 'types/state';
 
+import type {AnalyzedSet} from './analyzeMatch';
+import {listScoredPoints, splitIntoRuns} from './scoredPoints';
+
 export const MIN_HIGHLIGHTED_RUN_LENGTH = 4;
 
 /** A position in a set's score flow. */
@@ -30,40 +33,40 @@ export function getFlowPoint({usScore, themScore}: SetSnapshot): FlowPoint {
   return {pointCount: usScore + themScore, lead: usScore - themScore};
 }
 
-function hasSameScore(left: SetSnapshot, right: SetSnapshot): boolean {
-  return left.usScore === right.usScore && left.themScore === right.themScore;
-}
-
-/** A score adjustment hides points of unknown order, so no run continues across one. */
-function listRuns({entries}: SetState): ScoringRun[] {
-  const runs: ScoringRun[] = [];
-  for (const {event, before, after} of entries) {
-    const team = 'pointTo' in event ? event.pointTo : null;
-    const run = runs.at(-1);
-    if (run?.team === team && hasSameScore(run.end, before)) {
-      run.end = after;
-      run.eventIds.push(event.id);
-    } else if (team !== null) {
-      runs.push({team, start: before, end: after, eventIds: [event.id]});
+function listHighlightedRuns(set: AnalyzedSet): ScoringRun[] {
+  return splitIntoRuns(listScoredPoints(set)).flatMap(points => {
+    const firstPoint = points[0];
+    const lastPoint = points.at(-1);
+    if (
+      !firstPoint ||
+      !lastPoint ||
+      points.length < MIN_HIGHLIGHTED_RUN_LENGTH
+    ) {
+      return [];
     }
-  }
-  return runs;
+    return {
+      team: firstPoint.team,
+      start: firstPoint.before,
+      end: lastPoint.after,
+      eventIds: points.map(({eventId}) => eventId),
+    };
+  });
 }
 
-export function buildScoreFlow(set: SetState): ScoreFlow {
-  const scoringEntries = set.entries.filter(
-    ({before, after}) => !hasSameScore(before, after),
+export function buildScoreFlow(set: AnalyzedSet): ScoreFlow {
+  const {entries, current} = set.state;
+  const scoringEntries = entries.filter(
+    ({before, after}) =>
+      before.usScore !== after.usScore || before.themScore !== after.themScore,
   );
-  const start = scoringEntries[0]?.before ?? set.current;
+  const start = scoringEntries[0]?.before ?? current;
   return {
-    set,
+    set: set.state,
     points: [start, ...scoringEntries.map(({after}) => after)].map(
       getFlowPoint,
     ),
-    runs: listRuns(set).filter(
-      ({eventIds}) => eventIds.length >= MIN_HIGHLIGHTED_RUN_LENGTH,
-    ),
-    timeouts: set.entries.flatMap(({event, before}) =>
+    runs: listHighlightedRuns(set),
+    timeouts: entries.flatMap(({event, before}) =>
       event.type === 'timeout'
         ? [{...getFlowPoint(before), team: event.team}]
         : [],

@@ -21,7 +21,7 @@ export function ScoreFlowPanel({report}: {report: Report}): ReactElement {
   const openMetric = useOpenMetric(report);
   const flows = report.sets
     .filter(({totals}) => totals.rallyCount > 0)
-    .map(({state}) => buildScoreFlow(state));
+    .map(buildScoreFlow);
   const title = translate('reports.flow.title');
   return (
     <Panel
