@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View, type ViewProps} from 'react-native';
 
 import {Text} from 'components/Text';
@@ -8,11 +8,14 @@ import {useStyles} from './styles';
 interface PanelProps extends ViewProps {
   title?: string;
   hint?: string;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
 }
 
 export function Panel({
   title,
   hint,
+  actions,
   children,
   style,
   ...viewProps
@@ -22,9 +25,12 @@ export function Panel({
     <View {...viewProps} style={[styles.panel, style]}>
       {title ? (
         <View style={styles.heading}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            {actions}
+          </View>
           {hint ? (
             <Text variant="caption" tone="muted">
               {hint}

@@ -16,4 +16,11 @@ export const useStyles = createStylesHook(({panelPadding, sectionGap}) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.accentBright,
   },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
 }));
