@@ -5,7 +5,12 @@ import type {MatchState} from 'types/state';
 
 import {getSlotInZone, LINEUP_SIZE} from './rotation';
 import {isDecidingSet} from './scoring';
-import {extractSetSetup, listSetterIds, proposeNextSetSetup} from './setSetup';
+import {
+  extractSetSetup,
+  getFirstServingSlot,
+  listSetterIds,
+  proposeNextSetSetup,
+} from './setSetup';
 
 /** A `SetSetup` that is still being chosen. */
 export interface LineupDraft extends Omit<SetSetup, 'lineup' | 'firstServer'> {
@@ -82,6 +87,14 @@ export function findEmptySlot({
     getSlotInZone(startRotation, index + 1),
   );
   return slots.find(slot => lineup[slot] === null) ?? null;
+}
+
+/** Null until the toss is entered. */
+export function findFirstServingSlot({
+  firstServer,
+  startRotation,
+}: LineupDraft): number | null {
+  return firstServer && getFirstServingSlot({firstServer, startRotation});
 }
 
 export function swapSlots(

@@ -13,7 +13,7 @@ export const lineup = {
     liberoMark: 'L',
     players: 'Players',
     turn: 'Turn line-up',
-    clear: 'Clear',
+    clear: 'Clear the court',
   },
   prompts: {
     fill: 'Tap players in serve order. Next: zone %{zone}.',
@@ -37,12 +37,16 @@ export const lineup = {
     none: 'None',
   },
   serve: {
-    tossHint: 'The deciding set has a new toss. Who serves first?',
+    tossHint: 'The deciding set has a new toss.',
     firstServer: 'First serve',
     currentServer: 'Serving now',
     teams: {us: 'Us', them: 'Them'},
     ourSide: 'Our side, as you see it',
     sides: {left: 'Left', right: 'Right'},
+    ourFirstZone: {
+      us: 'Zone 1 serves first.',
+      them: 'We receive, then zone 2 serves first.',
+    },
     ourFirstServer: {
       us: '%{player} serves first.',
       them: 'We receive, then %{player} serves first.',

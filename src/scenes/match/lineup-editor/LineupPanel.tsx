@@ -1,21 +1,16 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Volleyball from 'lucide-react-native/icons/volleyball';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import type {Player} from 'types/player';
 import {Button} from 'components/Button';
 import {CourtGrid} from 'components/CourtGrid';
+import {IconButton} from 'components/IconButton';
 import {Panel} from 'components/Panel';
 import {Text} from 'components/Text';
-import {colors} from 'configuration/colors';
-import {formatPlayer} from 'formatting/names';
 import {translate} from 'i18n';
-import {listPlacedIds} from 'rules/lineupDraft';
+import {findFirstServingSlot, listPlacedIds} from 'rules/lineupDraft';
 import {getSlotInZone} from 'rules/rotation';
-import {getFirstServingSlot} from 'rules/setSetup';
-import {useTokens} from 'theme';
 
 import {PlayerTile} from './PlayerTile';
 import {RoleFields} from './RoleFields';
@@ -35,26 +30,19 @@ export function LineupPanel({
   isMidSet = false,
 }: EditorPanelProps): ReactElement {
   const styles = useStyles();
-  const {iconSize} = useTokens();
   const viewModel = usePlacementViewModel(editor);
   const {draft, players} = editor;
-  const {firstServer, startRotation} = draft;
   const isEmpty = listPlacedIds(draft).length === 0;
-  const findPlayer = (slot: number): Player | undefined =>
-    players.find(({id}) => id === draft.lineup[slot]);
-  const ourFirstServer =
-    firstServer &&
-    findPlayer(getFirstServingSlot({firstServer, startRotation}));
+  const firstServingSlot = findFirstServingSlot(draft);
 
   const renderZone = (zone: number): ReactElement => {
-    const slot = getSlotInZone(startRotation, zone);
-    const player = findPlayer(slot);
+    const slot = getSlotInZone(draft.startRotation, zone);
     return (
       <ZoneTile
         zone={zone}
-        player={player}
+        player={players.find(({id}) => id === draft.lineup[slot])}
         draft={draft}
-        servesFirst={player !== undefined && player === ourFirstServer}
+        servesFirst={slot === firstServingSlot}
         selected={slot === viewModel.targetSlot}
         onPress={() => viewModel.onPressSlot(slot)}
       />
@@ -65,7 +53,24 @@ export function LineupPanel({
     <Panel
       title={translate(
         isMidSet ? 'lineup.court.midSetTitle' : 'lineup.court.title',
-      )}>
+      )}
+      actions={
+        <>
+          <Button
+            icon={RotateCw}
+            label={translate('lineup.court.turn')}
+            disabled={isEmpty}
+            onPress={viewModel.onTurn}
+          />
+          <IconButton
+            icon={Eraser}
+            label={translate('lineup.court.clear')}
+            disabled={isEmpty}
+            onPress={viewModel.onClear}
+            style={styles.clearButton}
+          />
+        </>
+      }>
       <CourtGrid renderZone={renderZone} style={styles.court} />
       <View style={styles.roster}>
         <Text variant="label" tone="gold" aria-live="polite">
@@ -87,31 +92,6 @@ export function LineupPanel({
           ))}
         </View>
       </View>
-      <View style={styles.row}>
-        <Button
-          icon={RotateCw}
-          label={translate('lineup.court.turn')}
-          disabled={isEmpty}
-          onPress={viewModel.onTurn}
-          style={styles.fill}
-        />
-        <Button
-          icon={Eraser}
-          label={translate('lineup.court.clear')}
-          disabled={isEmpty}
-          onPress={viewModel.onClear}
-        />
-      </View>
-      {ourFirstServer && (
-        <View style={styles.row}>
-          <Volleyball size={iconSize} color={colors.gold} aria-hidden />
-          <Text variant="bodyStrong" aria-live="polite" style={styles.fill}>
-            {translate(`lineup.serve.ourFirstServer.${firstServer}`, {
-              player: formatPlayer(ourFirstServer),
-            })}
-          </Text>
-        </View>
-      )}
       <RoleFields editor={editor} />
     </Panel>
   );

@@ -7,7 +7,8 @@ export const useStyles = createStylesHook(({isTablet, isLandscape}) => {
   return {
     fill: {flex: 1},
     row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-    court: {height: isTablet ? 240 : phoneCourtHeight},
+    court: {height: isTablet ? 208 : phoneCourtHeight},
+    clearButton: {borderRadius: radii.control},
     roster: {gap: spacing.sm},
     playerGrid: {flexDirection: 'row', flexWrap: 'wrap', margin: -cellPadding},
     playerCell: {width: isLandscape ? '16.66%' : '25%', padding: cellPadding},

@@ -32,7 +32,7 @@ export function NextSetLineup({
       dialog={viewModel.discardDialog}
       firstPane={
         <>
-          <ServePanel editor={editor} needsToss={viewModel.needsToss} />
+          <ServePanel editor={editor} />
           <LineupPanel editor={editor} />
         </>
       }

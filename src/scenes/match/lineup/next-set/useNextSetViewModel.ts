@@ -4,7 +4,6 @@ import type {Refusal} from 'types/refusal';
 import type {MatchState} from 'types/state';
 import {useMatchState, type OpenMatch} from 'context/match';
 import {proposeSetDraft} from 'rules/lineupDraft';
-import {isDecidingSet} from 'rules/scoring';
 import {useActionSubmission} from 'scenes/match/form-screen/useActionSubmission';
 import {
   useLineupEditor,
@@ -14,7 +13,6 @@ import {
 interface NextSetViewModel {
   state: MatchState;
   editor: LineupEditor;
-  needsToss: boolean;
   refusal: Refusal | null;
   discardDialog: ReactElement | null;
   onStart: () => void;
@@ -39,7 +37,6 @@ export function useNextSetViewModel(
   return {
     state,
     editor,
-    needsToss: isDecidingSet(match, setIndex),
     refusal,
     discardDialog: guard.dialog,
     onStart: () => {
