@@ -1,0 +1,86 @@
+import {formatShortDate} from 'formatting/dates';
+import {translate} from 'i18n';
+import {KEY_STATISTIC_IDS} from 'stats/leaders';
+import type {PlayerCounts} from 'stats/playerCounts';
+import type {Appearance} from 'stats/playerSeason';
+import {
+  PLAYER_STATISTICS,
+  type PlayerStatisticId,
+} from 'stats/playerStatistics';
+
+import {
+  buildCell,
+  describeColumn,
+  TOTAL_ROW_KEY,
+  type ReportCell,
+  type ReportTable,
+  type TableTotal,
+} from './reportTable';
+
+interface AppearanceTableOptions {
+  playerId: string;
+  appearances: readonly Appearance[];
+  seasonCounts: PlayerCounts;
+  columnIds: readonly PlayerStatisticId[];
+}
+
+function buildPlayerCell(
+  playerId: string,
+  counts: PlayerCounts,
+  statisticId: PlayerStatisticId,
+  matchIds?: string[],
+): ReportCell {
+  return buildCell(
+    PLAYER_STATISTICS[statisticId](counts, counts),
+    statisticId === 'setsPlayed'
+      ? null
+      : {source: 'players', rowKey: playerId, statisticId, matchIds},
+  );
+}
+
+/** A player's key statistics, labeled in words because parents and players read them. */
+export function buildSeasonLine(
+  playerId: string,
+  seasonCounts: PlayerCounts,
+): TableTotal[] {
+  return KEY_STATISTIC_IDS.map(statisticId => ({
+    column: {
+      ...describeColumn(statisticId),
+      abbreviation: translate(`seasonReport.statistics.${statisticId}`),
+    },
+    cell: buildPlayerCell(playerId, seasonCounts, statisticId),
+  }));
+}
+
+/** One row for each of a player's matches, and a last row for the season. */
+export function buildAppearanceTable({
+  playerId,
+  appearances,
+  seasonCounts,
+  columnIds,
+}: AppearanceTableOptions): ReportTable {
+  return {
+    title: translate('playerReport.table.title'),
+    rowHeading: translate('playerReport.table.match'),
+    columns: columnIds.map(describeColumn),
+    rows: appearances.map(({match, counts}) => ({
+      key: match.id,
+      label: translate('playerReport.table.rowLabel', {
+        date: formatShortDate(match.date),
+        opponent: match.opponent,
+      }),
+      cells: columnIds.map(statisticId =>
+        buildPlayerCell(playerId, counts, statisticId, [match.id]),
+      ),
+    })),
+    footerRows: [
+      {
+        key: TOTAL_ROW_KEY,
+        label: translate('playerReport.table.season'),
+        cells: columnIds.map(statisticId =>
+          buildPlayerCell(playerId, seasonCounts, statisticId),
+        ),
+      },
+    ],
+  };
+}
