@@ -41,3 +41,19 @@ export const BOX_SCORE_COLUMN_IDS: readonly PlayerStatisticId[] = [
   'setsPlayed',
   ...BOX_SCORE_GROUP_IDS.flatMap(groupId => BOX_SCORE_GROUPS[groupId]),
 ];
+
+const GROUP_ONLY_COLUMN_IDS: readonly PlayerStatisticId[] = [
+  'killsPerSet',
+  'acesPerSet',
+  'assistsPerSet',
+  'digErrors',
+  'digsPerSet',
+  'blocks',
+  'blocksPerSet',
+  'pointsPerSet',
+];
+
+/** The conventional box score, which fits a tablet without scrolling. */
+export const BOX_SCORE_SUMMARY_IDS = BOX_SCORE_COLUMN_IDS.filter(
+  id => !GROUP_ONLY_COLUMN_IDS.includes(id),
+);

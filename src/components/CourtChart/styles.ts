@@ -1,11 +1,19 @@
 import {colors} from 'configuration/colors';
 import {CHART_HEIGHT, CHART_WIDTH, ZONE_SIZE} from 'formatting/courtChartSvg';
-import {createStylesHook, MIN_TOUCH_SIZE, spacing} from 'theme';
+import {createStylesHook, MIN_TOUCH_SIZE, spacing, type Tokens} from 'theme';
 
-export const useStyles = createStylesHook(({isTablet}) => ({
+/** Keeps the whole court within the height of the window. */
+function getMaxChartWidth({isTablet, isLandscape}: Tokens): number {
+  if (isTablet) {
+    return 460;
+  }
+  return isLandscape ? 260 : 340;
+}
+
+export const useStyles = createStylesHook(tokens => ({
   chart: {
     width: '100%',
-    maxWidth: isTablet ? 460 : 340,
+    maxWidth: getMaxChartWidth(tokens),
     alignSelf: 'center',
     gap: spacing.xs,
   },

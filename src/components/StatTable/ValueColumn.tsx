@@ -19,6 +19,7 @@ interface ValueColumnProps {
   rows: readonly ReportRow[];
   /** Undefined unless the table is sorted by this column. */
   direction: SortDirection | undefined;
+  repeatsHeading: boolean;
   onSort: (columnId: string) => void;
 }
 
@@ -29,6 +30,7 @@ export function ValueColumn({
   columnIndex,
   rows,
   direction,
+  repeatsHeading,
   onSort,
 }: ValueColumnProps): ReactElement {
   const styles = useStyles();
@@ -76,6 +78,16 @@ export function ValueColumn({
           )
         );
       })}
+      {repeatsHeading && (
+        <Text
+          aria-hidden
+          variant="label"
+          tone="muted"
+          align="center"
+          style={styles.repeatedHeading}>
+          {column.abbreviation}
+        </Text>
+      )}
     </View>
   );
 }

@@ -19,6 +19,9 @@ interface StatTableProps {
   onRowPress?: (rowKey: string) => void;
 }
 
+/** The headings of a longer table scroll out of view, so they are repeated below it. */
+const MAX_ROWS_UNDER_ONE_HEADING = 9;
+
 /**
  * A sortable table whose labels stay fixed while the values scroll sideways.
  * It extends into the horizontal padding of the `Panel` that holds it.
@@ -31,6 +34,7 @@ export const StatTable = memo(function StatTableView({
   const styles = useStyles();
   const {rows, sortColumn, direction, onSort, onResetSort} =
     useTableSort(table);
+  const repeatsHeadings = rows.length > MAX_ROWS_UNDER_ONE_HEADING;
   return (
     <View>
       <View aria-live="polite" style={styles.explanation}>
@@ -55,6 +59,7 @@ export const StatTable = memo(function StatTableView({
               columnIndex={columnIndex}
               rows={rows}
               direction={column === sortColumn ? direction : undefined}
+              repeatsHeading={repeatsHeadings}
               onSort={onSort}
             />
           ))}

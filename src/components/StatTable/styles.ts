@@ -38,6 +38,7 @@ export const useStyles = createStylesHook(
       paddingHorizontal: isTablet ? spacing.sm : spacing.xs,
     },
     sortIcon: {position: 'absolute', bottom: 2},
+    repeatedHeading: {paddingTop: spacing.sm},
     headingRow: {backgroundColor: colors.tile},
     stripedRow: {backgroundColor: colors.console},
     totalRow: {

@@ -107,7 +107,7 @@ export const reports = {
   },
   columnGroups: {
     label: 'Columns',
-    all: 'All',
+    summary: 'Summary',
     attack: 'Attack',
     serve: 'Serve',
     pass: 'Pass',

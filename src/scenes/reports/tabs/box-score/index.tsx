@@ -19,7 +19,7 @@ export function BoxScoreTab({report}: {report: Report}): ReactElement {
           label={translate('reports.columnGroups.label')}
           options={[undefined, ...BOX_SCORE_GROUP_IDS].map(value => ({
             value,
-            label: translate(`reports.columnGroups.${value ?? 'all'}`),
+            label: translate(`reports.columnGroups.${value ?? 'summary'}`),
           }))}
           value={viewModel.groupId}
           onSelect={viewModel.onSelectGroup}

@@ -4,12 +4,16 @@ import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {buildBoxScoreTable} from 'formatting/tables/boxScoreTable';
 import type {ReportTable} from 'formatting/tables/reportTable';
 import type {SceneNavigation} from 'scenes/routes';
-import {BOX_SCORE_GROUPS, type BoxScoreGroupId} from 'stats/boxScoreColumns';
+import {
+  BOX_SCORE_GROUPS,
+  BOX_SCORE_SUMMARY_IDS,
+  type BoxScoreGroupId,
+} from 'stats/boxScoreColumns';
 import type {Report} from 'stats/report';
 
 interface BoxScoreViewModel {
   table: ReportTable;
-  /** Undefined for all columns. */
+  /** Undefined for the summary. */
   groupId: BoxScoreGroupId | undefined;
   onSelectGroup: (groupId: BoxScoreGroupId | undefined) => void;
   /** A player's page covers the season, so only a season report leads to it. */
@@ -20,7 +24,11 @@ export function useBoxScoreViewModel(report: Report): BoxScoreViewModel {
   const navigation = useNavigation<SceneNavigation>();
   const [groupId, setGroupId] = useState<BoxScoreGroupId>();
   const table = useMemo(
-    () => buildBoxScoreTable(report, groupId && BOX_SCORE_GROUPS[groupId]),
+    () =>
+      buildBoxScoreTable(
+        report,
+        groupId ? BOX_SCORE_GROUPS[groupId] : BOX_SCORE_SUMMARY_IDS,
+      ),
     [report, groupId],
   );
   const seasonId = report.season.id;
