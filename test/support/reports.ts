@@ -1,6 +1,6 @@
 import {formatCell} from 'formatting/tables/reportTable';
 
-import {buildTestReport, playEvents} from './matches';
+import {buildTestReport, playEvents, startTestMatch} from './matches';
 
 /** Plays each rally from rotation 1 with `servingTeam` to serve, whoever won the one before. */
 export function playInRotationOne(recorder, servingTeam, ...rallies) {
