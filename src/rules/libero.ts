@@ -1,6 +1,7 @@
-import type {LiberoChange} from 'types/events';
+import type {LiberoChange, Substitution} from 'types/events';
 import type {MatchRules} from 'types/match';
 import type {Refusal} from 'types/refusal';
+import type {SetSetup} from 'types/set';
 import type {SetSnapshot} from 'types/state';
 
 import {
@@ -10,6 +11,14 @@ import {
   isFrontRowZone,
   SERVING_ZONE,
 } from './rotation';
+
+/** A libero who came on for an injured player is a regular player while in the line-up. */
+export function listAvailableLiberoIds(
+  {lineup}: SetSnapshot,
+  {liberoIds}: SetSetup,
+): string[] {
+  return liberoIds.filter(liberoId => !lineup.includes(liberoId));
+}
 
 /** True when a libero may serve from the slot that is now in zone 1. */
 export function mayLiberoServe(
@@ -101,6 +110,19 @@ export function learnLiberoForIds(
     id => !isInBackRow(snapshot, id),
   );
   return playerId === null ? retainedIds : [playerId, ...retainedIds];
+}
+
+/** A front-row substitute is replaced by the libero in turn. One who enters the back row is there to play it. */
+export function inheritLiberoForIds(
+  snapshot: SetSnapshot,
+  {outId, inId}: Substitution,
+): readonly string[] {
+  const {liberoForIds} = snapshot;
+  const isInherited =
+    liberoForIds.includes(outId) &&
+    !liberoForIds.includes(inId) &&
+    !isInBackRow(snapshot, outId);
+  return isInherited ? [...liberoForIds, inId] : liberoForIds;
 }
 
 export function applyLiberoChange(

@@ -1,16 +1,19 @@
-import type {Match} from 'types/match';
+import type {Match, MatchRules} from 'types/match';
 import {IMPLIED_SERVER_ID, type Rally} from 'types/rally';
 import type {SetLog, SetSetup} from 'types/set';
-import type {SetSnapshot, SetState} from 'types/state';
+import type {RallyEntry, SetState} from 'types/state';
 
 import {foldSet} from './foldSet';
-import {alignWithRally, isServeTapped, listEligibleServerIds} from './serving';
+import {analyzeRallyEntry, getRallyContext} from './rally/analyzeRally';
+import {annotateTouch} from './rally/annotations';
+import {isRallyEntry} from './selectors';
+import {alignWithRally, isServeTapped} from './serving';
 import {extractSetSetup} from './setSetup';
 
 /** Ace and Serve Error depend on who served, so they trade places to keep the rally's winner. */
-function moveRallyTo(
+export function changeRallyServe(
   rally: Rally,
-  {servingTeam, rotation}: SetSnapshot,
+  {servingTeam, rotation}: Pick<Rally, 'servingTeam' | 'rotation'>,
 ): Rally {
   if (servingTeam === rally.servingTeam) {
     return {...rally, rotation};
@@ -29,34 +32,36 @@ function moveRallyTo(
   };
 }
 
-/** A tapped server stays the server even if `changedLog` no longer has her in zone 1. */
+function hasOurTappedServe(
+  {entries, log}: SetState,
+  eventIndex: number,
+  rules: MatchRules,
+): boolean {
+  const entry = entries[eventIndex];
+  return (
+    entry !== undefined &&
+    isRallyEntry(entry) &&
+    entry.event.servingTeam === 'us' &&
+    isServeTapped(
+      entry.event,
+      getRallyContext(entry, log, rules).eligibleServerIds,
+    )
+  );
+}
+
+/** A tapped server stays the server even if `changedLog` no longer has that player in zone 1. */
 function pinTappedServes(
   original: SetState,
   changedLog: SetLog,
   match: Match,
 ): SetLog {
-  const hasTappedServe = ({entries, log}: SetState, index: number): boolean => {
-    const entry = entries[index];
-    return (
-      entry?.event.type === 'rally' &&
-      entry.event.servingTeam === 'us' &&
-      isServeTapped(
-        entry.event,
-        listEligibleServerIds(
-          alignWithRally(entry.before, entry.event),
-          log,
-          match.rules,
-        ),
-      )
-    );
-  };
   const changed = foldSet(changedLog, match);
   const events = changedLog.events.map((event, index) => {
     if (
       event.type !== 'rally' ||
       event.servingTeam !== 'us' ||
-      !hasTappedServe(original, index) ||
-      hasTappedServe(changed, index)
+      !hasOurTappedServe(original, index, match.rules) ||
+      hasOurTappedServe(changed, index, match.rules)
     ) {
       return event;
     }
@@ -80,7 +85,7 @@ export function rerotateSet(set: SetState, match: Match): SetLog {
       events[index] =
         alignWithRally(current, event) === current
           ? event
-          : moveRallyTo(event, current);
+          : changeRallyServe(event, current);
     }
   });
   return pinTappedServes(set, {...set.log, events}, match);
@@ -92,4 +97,33 @@ export function correctSetSetup(
   match: Match,
 ): SetLog {
   return pinTappedServes(set, {...set.log, ...extractSetSetup(setup)}, match);
+}
+
+function pinLiberoTouch(
+  entry: RallyEntry,
+  set: SetLog,
+  rules: MatchRules,
+): Rally {
+  const analysis = analyzeRallyEntry(entry, set, rules);
+  const targetIndex = analysis.touches.findIndex(
+    ({playerId, kind, touchIndex}) =>
+      set.liberoIds.includes(playerId) &&
+      (kind === 'serve' || touchIndex === 0),
+  );
+  const override = analysis.touches[targetIndex]?.kind;
+  return (
+    annotateTouch(entry.event, analysis, targetIndex, {override}) ?? entry.event
+  );
+}
+
+/** Stores the kinds that depend on `rules.liberoServes`, so that changing it moves no recorded credit. */
+export function pinLiberoTouches(set: SetState, rules: MatchRules): SetLog {
+  const events = set.entries.map(entry =>
+    isRallyEntry(entry) &&
+    entry.event.servingTeam === 'us' &&
+    entry.event.outcome !== null
+      ? pinLiberoTouch(entry, set.log, rules)
+      : entry.event,
+  );
+  return {...set.log, events};
 }

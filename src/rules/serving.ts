@@ -4,11 +4,17 @@ import {
   OPPONENT_ID,
   UNKNOWN_PLAYER_ID,
   type Rally,
+  type Touch,
 } from 'types/rally';
 import type {SetLog} from 'types/set';
 import type {SetSnapshot} from 'types/state';
 
-import {applyLiberoServe, mayLiberoServe} from './libero';
+import {
+  applyLiberoServe,
+  getServerId,
+  listAvailableLiberoIds,
+  mayLiberoServe,
+} from './libero';
 import {getPlayerInZone, getSlotInZone, SERVING_ZONE} from './rotation';
 
 export function listEligibleServerIds(
@@ -22,8 +28,24 @@ export function listEligibleServerIds(
     SERVING_ZONE,
   );
   return mayLiberoServe(snapshot, rules)
-    ? [playerId].concat(set.liberoIds)
+    ? [playerId, ...listAvailableLiberoIds(snapshot, set)]
     : [playerId];
+}
+
+/** An endings-only tap is a rally's last touch, so it is no evidence of a different server. */
+export function listRallyServerIds(
+  snapshot: SetSnapshot,
+  {endingOnly}: Rally,
+  set: SetLog,
+  rules: MatchRules,
+): string[] {
+  return endingOnly
+    ? [getServerId(snapshot)]
+    : listEligibleServerIds(snapshot, set, rules);
+}
+
+function isByServingTeam({servingTeam}: Rally, {playerId}: Touch): boolean {
+  return (playerId === OPPONENT_ID) === (servingTeam === 'them');
 }
 
 /** True when the rally's first tap is its serve; otherwise the serve is implied. */
@@ -33,15 +55,10 @@ export function isServeTapped(
 ): boolean {
   const {touches, outcome} = rally;
   const firstTouch = touches[0];
-  if (firstTouch === undefined) {
+  if (firstTouch === undefined || !isByServingTeam(rally, firstTouch)) {
     return false;
   }
   const {playerId, override} = firstTouch;
-  const isByServingTeam =
-    (playerId === OPPONENT_ID) === (rally.servingTeam === 'them');
-  if (!isByServingTeam) {
-    return false;
-  }
   if (override !== null) {
     return override === 'serve';
   }
@@ -52,17 +69,22 @@ export function isServeTapped(
   ) {
     return true;
   }
+  const isByServer =
+    playerId === OPPONENT_ID || eligibleServerIds.includes(playerId);
+  const secondTouch = touches[1];
+  const isAnswered =
+    secondTouch !== undefined && !isByServingTeam(rally, secondTouch);
   if (rally.endingOnly) {
-    // The tap is the rally's last touch, which is the serve only if the serve ended it.
-    return (
-      (outcome === 'error' || outcome === null) &&
-      eligibleServerIds.includes(playerId)
-    );
+    // A lone tap is the rally's last touch, which is the serve only if the serve ended it.
+    const mayEndOnOurServe =
+      secondTouch === undefined &&
+      playerId !== OPPONENT_ID &&
+      (outcome === 'error' || outcome === null);
+    return isByServer && (isAnswered || mayEndOnOurServe);
   }
-  if (playerId === UNKNOWN_PLAYER_ID) {
-    return (touches[1]?.playerId ?? OPPONENT_ID) === OPPONENT_ID;
-  }
-  return playerId === OPPONENT_ID || eligibleServerIds.includes(playerId);
+  return playerId === UNKNOWN_PLAYER_ID
+    ? secondTouch === undefined || isAnswered
+    : isByServer;
 }
 
 /** Remembers whether a libero or the regular player took a tapped serve of ours. */
@@ -77,7 +99,7 @@ export function applyTappedServe(
     serverId === undefined ||
     rally.servingTeam === 'them' ||
     !mayLiberoServe(snapshot, rules) ||
-    !isServeTapped(rally, listEligibleServerIds(snapshot, set, rules))
+    !isServeTapped(rally, listRallyServerIds(snapshot, rally, set, rules))
   ) {
     return snapshot;
   }

@@ -72,7 +72,7 @@ export function proposeNextSetSetup(
   const {log, current} = previousSet;
   return {
     ...extractSetSetup(log),
-    liberoForIds: [...current.liberoForIds],
+    liberoForIds: current.liberoForIds.filter(id => log.lineup.includes(id)),
     firstServer: getOtherTeam(log.firstServer),
     ourSide: getNextSetSide(match, current.ourSide),
   };

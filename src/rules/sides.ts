@@ -12,20 +12,18 @@ export function getNextSetSide(match: Match, currentSide: Side): Side {
   return match.switchSides ? getOtherSide(currentSide) : currentSide;
 }
 
-/** Changes sides once in the deciding set, when the leader first reaches `sideChangeScore`. */
+/** Sides are changed while the deciding set's leader has `sideChangeScore` or more, so a corrected score corrects them too. */
 export function applySideChange(
   snapshot: SetSnapshot,
   set: SetLog,
   match: Match,
 ): SetSnapshot {
   const {sideChangeScore} = match.rules;
-  const isChangeDue =
+  const isChanged =
     match.switchSides &&
     sideChangeScore !== null &&
-    snapshot.ourSide === set.ourSide &&
     Math.max(snapshot.usScore, snapshot.themScore) >= sideChangeScore &&
     isDecidingSet(match, set.index);
-  return isChangeDue
-    ? {...snapshot, ourSide: getOtherSide(set.ourSide)}
-    : snapshot;
+  const ourSide = isChanged ? getOtherSide(set.ourSide) : set.ourSide;
+  return ourSide === snapshot.ourSide ? snapshot : {...snapshot, ourSide};
 }

@@ -3,8 +3,10 @@ import type {MatchRules} from 'types/match';
 import type {Refusal} from 'types/refusal';
 import type {SetSnapshot, SetState} from 'types/state';
 
+import {inheritLiberoForIds} from './libero';
 import {getSlotInZone, SERVING_ZONE} from './rotation';
 
+export type SubstitutionPair = Pick<Substitution, 'outId' | 'inId'>;
 export type SubstitutionRequest = Pick<
   Substitution,
   'outId' | 'inId' | 'injury'
@@ -35,22 +37,39 @@ export function checkCourtPresence(
   return lineup.includes(inId) ? 'playerAlreadyOnCourt' : null;
 }
 
-function listSubstitutionsOf(
+/** The set's regular substitutions, with each injury replacement in the injured player's pair. */
+function listRegularPairs({
+  substitutions,
+}: SetSnapshot): SubstitutionPair[] {
+  let pairs: SubstitutionPair[] = [];
+  for (const {outId, inId, injury} of substitutions) {
+    const exchangedIds = {[outId]: inId, [inId]: outId};
+    pairs = injury
+      ? pairs.map(pair => ({
+          outId: exchangedIds[pair.outId] ?? pair.outId,
+          inId: exchangedIds[pair.inId] ?? pair.inId,
+        }))
+      : [...pairs, {outId, inId}];
+  }
+  return pairs;
+}
+
+function listPairsOf(
   snapshot: SetSnapshot,
   playerId: string,
-): Substitution[] {
-  return snapshot.substitutions.filter(
+): SubstitutionPair[] {
+  return listRegularPairs(snapshot).filter(
     ({outId, inId}) => outId === playerId || inId === playerId,
   );
 }
 
-/** A player's latest substitution defines her pair, so an injury replacement forms a new one. */
+/** The latest substitution defines a player's pair, since earlier ones can predate a rule change. */
 function mayPairWith(
   snapshot: SetSnapshot,
   playerId: string,
   partnerId: string,
 ): boolean {
-  const latest = listSubstitutionsOf(snapshot, playerId).at(-1);
+  const latest = listPairsOf(snapshot, playerId).at(-1);
   return (
     latest === undefined ||
     latest.outId === partnerId ||
@@ -85,8 +104,7 @@ function checkReentry(
   ) {
     return 'fixedPairs';
   }
-  const hasLeftAndReturned =
-    listSubstitutionsOf(set.current, outId).length >= 2;
+  const hasLeftAndReturned = listPairsOf(set.current, outId).length >= 2;
   return reentry === 'fixedPairsOnce' && hasLeftAndReturned
     ? 'fixedPairsOnce'
     : null;
@@ -131,6 +149,7 @@ export function applySubstitution(
       playerId === outId ? inId : playerId,
     ),
     substitutions: [...snapshot.substitutions, substitution],
+    liberoForIds: inheritLiberoForIds(snapshot, substitution),
     liberoHoldsServe: snapshot.liberoHoldsServe && !replacesServingLibero,
     // A libero who comes on for an injured player continues as a regular player.
     activeLiberoId:

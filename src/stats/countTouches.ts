@@ -81,8 +81,12 @@ function countReception(
   touch: ClassifiedTouch,
   rally: Rally,
 ): void {
-  counts.receptions += 1;
   counts.receptionErrors += touch.result === 'error' ? 1 : 0;
+  // An ace for which no player is responsible is no attempt to pass.
+  if (touch.result === 'error' && touch.playerId === UNKNOWN_PLAYER_ID) {
+    return;
+  }
+  counts.receptions += 1;
   if (!rally.endingOnly) {
     countRating(
       counts.passRatings,

@@ -45,6 +45,7 @@ export interface RallyAnalysis {
   touches: ClassifiedTouch[];
   /** Null for an open or void rally. */
   cause: RallyCause | null;
+  context: RallyContext;
 }
 
 /** Who stood where when a rally began. */

@@ -3,8 +3,13 @@ import type {MatchLog, MatchRules} from 'types/match';
 import type {Rally} from 'types/rally';
 import type {Refusal} from 'types/refusal';
 import type {SetState} from 'types/state';
-import {checkLiberoReplacement, learnLiberoForIds} from 'rules/libero';
+import {
+  checkLiberoReplacement,
+  learnLiberoForIds,
+  listAvailableLiberoIds,
+} from 'rules/libero';
 import {setRallyOutcome} from 'rules/outcomes';
+import {changeRallyServe} from 'rules/repair';
 import {isValidScore} from 'rules/scoring';
 import {findOpenRally} from 'rules/selectors';
 import {checkSubstitution} from 'rules/substitutions';
@@ -22,7 +27,7 @@ function createLiberoChange(
   {log, current}: SetState,
   rules: MatchRules,
 ): LiberoChange | Refusal {
-  if (!log.liberoIds.includes(liberoId) || current.lineup.includes(liberoId)) {
+  if (!listAvailableLiberoIds(current, log).includes(liberoId)) {
     return 'notLibero';
   }
   const refusal =
@@ -78,14 +83,7 @@ function orderWithOpenRally(event: SetEvent, openRally: Rally): SetEvent[] {
     case 'setEnd':
       return [setRallyOutcome(openRally, 'replay'), event];
     case 'rotationFix':
-      return [
-        event,
-        {
-          ...openRally,
-          rotation: event.rotation,
-          servingTeam: event.servingTeam,
-        },
-      ];
+      return [event, changeRallyServe(openRally, event)];
     default:
       return [event, openRally];
   }

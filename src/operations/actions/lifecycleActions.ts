@@ -2,6 +2,7 @@ import type {SetEvent} from 'types/events';
 import type {MatchLog} from 'types/match';
 import type {SetLog} from 'types/set';
 import type {MatchState} from 'types/state';
+import {pinLiberoTouches} from 'rules/repair';
 import {isValidScore} from 'rules/scoring';
 import {findLiveSet, findOpenRally} from 'rules/selectors';
 import {checkSetSetup, extractSetSetup} from 'rules/setSetup';
@@ -73,14 +74,22 @@ function addSet(
 }
 
 function updateMatch(state: MatchState, changes: MatchChanges): MatchLog {
-  const log = {...state.log, match: {...state.log.match, ...changes}};
-  const set = findLiveSet(state);
-  const openRally = set && findOpenRally(set);
-  const {endingsOnly} = log.match;
+  const previous = state.log.match;
+  const match = {...previous, ...changes};
+  const sets =
+    match.rules.liberoServes === previous.rules.liberoServes
+      ? state.log.sets
+      : state.sets.map(set => pinLiberoTouches(set, previous.rules));
+  const liveSet = findLiveSet(state);
+  const openRally = liveSet && findOpenRally(liveSet);
+  const lastSet = sets.at(-1);
   // A change of recording mode applies to the rally in progress too.
-  return openRally && endingsOnly !== state.log.match.endingsOnly
-    ? upsertEvent(log, set.log, {...openRally, endingOnly: endingsOnly})
-    : log;
+  return lastSet && openRally && match.endingsOnly !== previous.endingsOnly
+    ? upsertEvent({match, sets}, lastSet, {
+        ...openRally,
+        endingOnly: match.endingsOnly,
+      })
+    : {match, sets};
 }
 
 export function applyLifecycleAction(

@@ -46,19 +46,22 @@ function getOffsetMs({startedAt, touches}: Rally, time: number): number {
 }
 
 /** Free ball or Their block straight after Opponent marks that possession; it is not a second one. */
-function marksPreviousTap(
-  {touches, servingTeam}: Rally,
-  touch: Touch,
-): boolean {
+function appendTouch(rally: Rally, touch: Touch): Rally {
+  const {touches, servingTeam} = rally;
   const previous = touches.at(-1);
   const previousIsServe = servingTeam === 'them' && touches.length === 1;
-  return (
+  const marksPrevious =
     touch.playerId === OPPONENT_ID &&
     touch.override !== null &&
     previous?.playerId === OPPONENT_ID &&
     previous.override === null &&
-    !previousIsServe
-  );
+    !previousIsServe;
+  return {
+    ...rally,
+    touches: marksPrevious
+      ? [...touches.slice(0, -1), {...previous, override: touch.override}]
+      : [...touches, touch],
+  };
 }
 
 export function applyRallyAction(
@@ -77,13 +80,7 @@ export function applyRallyAction(
   const offsetMs = getOffsetMs(rally, time);
   if (action.type === 'recordTouch') {
     const touch = createTouch(action.playerId, action.override, offsetMs);
-    const earlierTouches = marksPreviousTap(rally, touch)
-      ? rally.touches.slice(0, -1)
-      : rally.touches;
-    return upsertEvent(log, set.log, {
-      ...rally,
-      touches: [...earlierTouches, touch],
-    });
+    return upsertEvent(log, set.log, appendTouch(rally, touch));
   }
   if (
     action.outcome !== 'replay' &&

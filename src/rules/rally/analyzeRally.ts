@@ -3,9 +3,9 @@ import type {MatchRules} from 'types/match';
 import type {Rally} from 'types/rally';
 import type {SetLog} from 'types/set';
 import type {RallyEntry} from 'types/state';
-import {getServerId} from 'rules/libero';
+import {getServerId, listAvailableLiberoIds} from 'rules/libero';
 import {FRONT_ROW_ZONES, getPlayerInZone} from 'rules/rotation';
-import {alignWithRally, listEligibleServerIds} from 'rules/serving';
+import {alignWithRally, listRallyServerIds} from 'rules/serving';
 
 import {classifyTouches} from './classifyTouches';
 import {resolveOutcome} from './resolveOutcome';
@@ -23,9 +23,9 @@ export function getRallyContext(
       getPlayerInZone(snapshot.lineup, snapshot.rotation, zone),
     ),
     setterIds: set.setterIds,
-    liberoIds: set.liberoIds,
+    liberoIds: listAvailableLiberoIds(snapshot, set),
     impliedServerId: getServerId(snapshot),
-    eligibleServerIds: listEligibleServerIds(snapshot, set, rules),
+    eligibleServerIds: listRallyServerIds(snapshot, event, set, rules),
   };
 }
 
@@ -34,12 +34,13 @@ export function analyzeRally(
   rally: Rally,
   context: RallyContext,
 ): RallyAnalysis {
-  const {outcome, endingOnly} = rally;
+  const {outcome} = rally;
   const touches = classifyTouches(rally, context);
   const isScored = outcome !== null && outcome !== 'replay';
   return {
     touches,
-    cause: isScored ? resolveOutcome(touches, outcome, endingOnly) : null,
+    cause: isScored ? resolveOutcome(touches, outcome, rally) : null,
+    context,
   };
 }
 

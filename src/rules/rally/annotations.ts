@@ -1,13 +1,8 @@
 import type {ClassifiedTouch, RallyAnalysis} from 'types/analysis';
-import {
-  IMPLIED_SERVER_ID,
-  TOUCH_KINDS,
-  type Rally,
-  type Touch,
-  type TouchKind,
-} from 'types/rally';
+import {TOUCH_KINDS, type Rally, type Touch, type TouchKind} from 'types/rally';
 
-import {createTouch, findLastTouchIndex} from './touches';
+import {storeImpliedTouch} from './storeImpliedTouch';
+import {findLastTouchIndex} from './touches';
 
 // A `targetIndex` is an index into `RallyAnalysis.touches`, so it can address an implied touch.
 
@@ -81,29 +76,28 @@ export interface AlternativeReading {
 }
 
 function findAlternativeKind(
-  rally: Rally,
+  {outcome, endingOnly, servingTeam}: Rally,
   touch: ClassifiedTouch,
-  previous: ClassifiedTouch,
+  previous: ClassifiedTouch | undefined,
   isFrontRow: boolean,
 ): TouchKind | null {
-  const {outcome, endingOnly, servingTeam} = rally;
+  if (endingOnly && outcome === 'error') {
+    const otherErrorKind = servingTeam === 'them' ? 'pass' : 'set';
+    return touch.kind === 'attack' ? otherErrorKind : 'attack';
+  }
   const isFirstAtNet =
-    isFrontRow && previous.team === 'them' && previous.kind !== 'serve';
+    isFrontRow && previous?.team === 'them' && previous.kind !== 'serve';
   if (outcome === 'kill' && isFirstAtNet) {
     return touch.kind === 'block' ? 'attack' : 'block';
   }
   if (outcome !== 'error') {
     return null;
   }
-  if (endingOnly) {
-    const otherErrorKind = servingTeam === 'them' ? 'pass' : 'set';
-    return touch.kind === 'attack' ? otherErrorKind : 'attack';
-  }
   if (isFirstAtNet && previous.kind === 'attack') {
     return touch.kind === 'block' ? 'dig' : 'block';
   }
   const isSecondHit =
-    previous.team === 'us' &&
+    previous?.team === 'us' &&
     (previous.kind === 'pass' || previous.kind === 'dig');
   if (isSecondHit) {
     return touch.kind === 'set' ? 'attack' : 'set';
@@ -119,66 +113,40 @@ export function findAlternativeReading(
 ): AlternativeReading | null {
   const targetIndex = findLastTouchIndex(touches, 'us');
   const touch = touches[targetIndex];
-  const previous = touches[targetIndex - 1];
-  if (
-    touch === undefined ||
-    previous === undefined ||
-    touch.touchIndex === null
-  ) {
+  if (touch === undefined || touch.touchIndex === null) {
     return null;
   }
   const kind = findAlternativeKind(
     rally,
     touch,
-    previous,
+    touches[targetIndex - 1],
     frontRowIds.includes(touch.playerId),
   );
   return kind === null ? null : {targetIndex, kind};
 }
 
-function materializeTouch({
-  team,
-  playerId,
-  kind,
-  offsetMs,
-}: ClassifiedTouch): Touch {
-  // The server stays implied, so a corrected line-up still moves the credit.
-  const isOurServe = team === 'us' && kind === 'serve';
-  return isOurServe
-    ? createTouch(IMPLIED_SERVER_ID, null, offsetMs)
-    : createTouch(playerId, kind, offsetMs);
-}
-
 /** Applies `changes` to a touch, storing it first if it was implied. Null when `targetIndex` is out of range. */
 export function annotateTouch(
   rally: Rally,
-  {touches}: RallyAnalysis,
+  analysis: RallyAnalysis,
   targetIndex: number,
   changes: TouchChanges,
 ): Rally | null {
-  const target = touches[targetIndex];
+  const target = analysis.touches[targetIndex];
   if (target === undefined) {
     return null;
   }
-  if (target.touchIndex !== null) {
-    // A touch that is given a kind needs its real player in place of IMPLIED_SERVER_ID.
-    const identity = changes.override ? {playerId: target.playerId} : null;
-    return {
-      ...rally,
-      touches: rally.touches.map((touch, index) =>
-        index === target.touchIndex
-          ? {...touch, ...identity, ...changes}
-          : touch,
-      ),
-    };
+  // A touch that is given a kind needs its real player in place of IMPLIED_SERVER_ID.
+  const fields = changes.override
+    ? {playerId: target.playerId, ...changes}
+    : changes;
+  if (target.touchIndex === null) {
+    return storeImpliedTouch(rally, analysis, target, fields);
   }
-  const insertionIndex = touches
-    .slice(0, targetIndex)
-    .filter(({touchIndex}) => touchIndex !== null).length;
-  const storedTouches = [...rally.touches];
-  storedTouches.splice(insertionIndex, 0, {
-    ...materializeTouch(target),
-    ...changes,
-  });
-  return {...rally, touches: storedTouches};
+  return {
+    ...rally,
+    touches: rally.touches.map((touch, index) =>
+      index === target.touchIndex ? {...touch, ...fields} : touch,
+    ),
+  };
 }

@@ -1,10 +1,10 @@
 import type {RallyContext} from 'types/analysis';
 import {UNKNOWN_PLAYER_ID, type Touch, type TouchKind} from 'types/rally';
 
-import type {TapRun} from './tapRun';
+import {isSecondHitBy, type TapRun} from './tapRun';
 
 const MAX_HITS = 3;
-const MAX_BLOCKERS = 3;
+export const MAX_BLOCKERS = 3;
 
 /** How many of the leading taps are distinct players who could have blocked. */
 function countPossibleBlockers(
@@ -52,6 +52,22 @@ function isBlockThenDig(
   );
 }
 
+/** The taps before one that must belong to a later possession: a repeated player, or the winning blocker. */
+function countTapsBeforeNetCrossing(
+  {taps, ending}: TapRun,
+  context: RallyContext,
+): number {
+  const repeatIndex = taps.findIndex((tap, index) =>
+    isSecondHitBy(taps[index - 1]?.playerId, tap),
+  );
+  if (repeatIndex >= MAX_HITS) {
+    return repeatIndex;
+  }
+  return isWinningBlock({taps: taps.slice(-1), ending}, context)
+    ? taps.length - 1
+    : taps.length;
+}
+
 /** How many taps at the start of `run` are blocks of the opponent's `incomingKind`. */
 export function countLeadingBlocks(
   run: TapRun,
@@ -71,8 +87,7 @@ export function countLeadingBlocks(
   if (secondTap.playerId === taps[0]?.playerId) {
     return 1;
   }
-  // Under a Block outcome the last tap is a blocker in a later possession.
-  const tapCount = ending === 'block' ? taps.length - 1 : taps.length;
+  const tapCount = countTapsBeforeNetCrossing(run, context);
   if (tapCount < MAX_HITS || secondTap.override !== null) {
     return isBlockThenDig(secondTap, ending, context) ? 1 : 0;
   }

@@ -2,7 +2,6 @@ import type {ClassifiedTouch, RallyContext} from 'types/analysis';
 import {
   IMPLIED_SERVER_ID,
   OPPONENT_ID,
-  UNKNOWN_PLAYER_ID,
   type Rally,
   type Touch,
   type TouchKind,
@@ -11,7 +10,7 @@ import {isServeTapped} from 'rules/serving';
 
 import {countLeadingBlocks, isWinningBlock} from './blocks';
 import {deriveEndingKind} from './endingsOnly';
-import {getTapRun, type TapRun} from './tapRun';
+import {getTapRun, isSecondHitBy, type TapRun} from './tapRun';
 import {appendImpliedTouch, appendTappedTouch, isSentOver} from './touches';
 
 /** True when the ball crosses the net after the run's first tap. */
@@ -32,11 +31,6 @@ function crossesNetNext(
     isSecondHitBy(taps[0]?.playerId, nextTap) ||
     (taps.length === 2 && isWinningBlock({taps: [nextTap], ending}, context))
   );
-}
-
-/** A player cannot hit twice in a row, so the opponent played the ball in between. */
-function isSecondHitBy(playerId: string | undefined, tap: Touch): boolean {
-  return tap.playerId === playerId && playerId !== UNKNOWN_PLAYER_ID;
 }
 
 function deriveFirstHitKind(
@@ -85,8 +79,8 @@ function deriveOpponentKind(
   return rally.outcome === 'kill' && remainingTapCount === 0 ? 'dig' : 'attack';
 }
 
-/** True when an untapped opponent attack must lie between `previous` and `tap`. */
-function impliesOpponentAttack(
+/** True when an untapped opponent possession must lie between `previous` and `tap`. */
+function impliesOpponentPossession(
   previous: ClassifiedTouch,
   tap: Touch,
   run: TapRun,
@@ -94,9 +88,10 @@ function impliesOpponentAttack(
 ): boolean {
   const defendsAttack = tap.override === 'dig' || tap.override === 'block';
   if (previous.team === 'them') {
-    const blocksAfterServe =
-      previous.kind === 'serve' && isWinningBlock(run, context);
-    return previous.kind !== 'attack' && (defendsAttack || blocksAfterServe);
+    // A winning block answers any ball but a serve, even one sent over freely.
+    return isWinningBlock(run, context)
+      ? previous.kind === 'serve'
+      : previous.kind !== 'attack' && defendsAttack;
   }
   if (previous.kind === 'block') {
     return false;
@@ -106,6 +101,19 @@ function impliesOpponentAttack(
     isSentOver(previous.kind) ||
     isSecondHitBy(previous.playerId, tap) ||
     (run.taps.length === 1 && isWinningBlock(run, context))
+  );
+}
+
+/** One unmarked tap between our attack and Blocked is a cover, not a second blocked hit. */
+function isFailedCover(
+  previous: ClassifiedTouch,
+  {taps, ending}: TapRun,
+): boolean {
+  return (
+    previous.kind === 'attack' &&
+    ending === 'blocked' &&
+    taps.length === 1 &&
+    taps[0]?.override === null
   );
 }
 
@@ -169,8 +177,9 @@ export function classifyTouches(
     }
 
     const run = getTapRun(rally, touchIndex);
-    if (impliesOpponentAttack(previous, tap, run, context)) {
-      previous = appendImpliedTouch(touches, OPPONENT_ID, 'attack');
+    if (impliesOpponentPossession(previous, tap, run, context)) {
+      const impliedKind = isFailedCover(previous, run) ? 'block' : 'attack';
+      previous = appendImpliedTouch(touches, OPPONENT_ID, impliedKind);
     }
     if (previous.team === 'them') {
       incomingKind = previous.kind;
@@ -191,5 +200,11 @@ export function classifyTouches(
     }
     previous = appendTappedTouch(touches, tap, touchIndex, kind);
   });
+
+  const endsOnOurHit = rally.outcome === 'kill' || rally.outcome === 'blocked';
+  const hasOnlyOurServe = touches.length === 1 && previous.team === 'us';
+  if (endsOnOurHit && hasOnlyOurServe && !rally.endingOnly) {
+    appendImpliedTouch(touches, OPPONENT_ID, 'attack');
+  }
   return touches;
 }

@@ -1,6 +1,7 @@
 import type {ClassifiedTouch, RallyCause, TouchResult} from 'types/analysis';
 import {OPPONENT_ID, UNKNOWN_PLAYER_ID} from 'types/rally';
 
+import {MAX_BLOCKERS} from './blocks';
 import {appendImpliedTouch, findLastTouchIndex} from './touches';
 
 // Each function writes results into a rally's classified touches and returns the point's cause.
@@ -74,7 +75,7 @@ export function creditAttackError(
   return 'attackError';
 }
 
-/** Credits the block touches straight after the attack, or the blocking team when none was tapped. */
+/** Credits the last `MAX_BLOCKERS` blockers after the attack, or the blocking team when none was tapped. */
 export function creditBlock(
   touches: ClassifiedTouch[],
   attackIndex: number,
@@ -82,11 +83,12 @@ export function creditBlock(
   const attackingTeam = touches[attackIndex]?.team;
   markDecidingAttack(touches, attackIndex, 'blocked');
   const blockerIds: string[] = [];
-  for (const touch of touches.slice(attackIndex + 1)) {
+  for (const touch of touches.slice(attackIndex + 1).reverse()) {
     if (
       touch.kind === 'block' &&
       touch.team !== attackingTeam &&
-      !blockerIds.includes(touch.playerId)
+      !blockerIds.includes(touch.playerId) &&
+      blockerIds.length < MAX_BLOCKERS
     ) {
       touch.result = 'point';
       blockerIds.push(touch.playerId);

@@ -1,5 +1,11 @@
 import type {ClassifiedTouch, RallyCause} from 'types/analysis';
-import {OPPONENT_ID, UNKNOWN_PLAYER_ID, type Outcome} from 'types/rally';
+import {
+  IMPLIED_SERVER_ID,
+  OPPONENT_ID,
+  UNKNOWN_PLAYER_ID,
+  type Outcome,
+  type Rally,
+} from 'types/rally';
 
 import {
   appendUntappedAttack,
@@ -99,8 +105,7 @@ function resolveOpponentError(
   last: ClassifiedTouch,
 ): RallyCause {
   if (last.team === 'us') {
-    const isTappedOver = isSentOver(last.kind) && last.touchIndex !== null;
-    return isTappedOver
+    return isSentOver(last.kind)
       ? creditAttackError(touches, appendUntappedAttack(touches, OPPONENT_ID))
       : 'fault';
   }
@@ -118,9 +123,7 @@ function resolveOpponentPoint(
   endingOnly: boolean,
 ): RallyCause {
   if (last.team === 'us' && isSentOver(last.kind)) {
-    return last.touchIndex === null
-      ? 'unknown'
-      : creditKill(touches, appendUntappedAttack(touches, OPPONENT_ID));
+    return creditKill(touches, appendUntappedAttack(touches, OPPONENT_ID));
   }
   const theirIndex = findLastTouchIndex(touches, 'them');
   if (theirIndex === SERVE_INDEX && !endingOnly) {
@@ -140,21 +143,31 @@ function resolveOpponentPoint(
   );
 }
 
+/** True when no tap shows how the rally went on after `last`, so the outcome alone credits nobody. */
+function isUnobserved(rally: Rally, last: ClassifiedTouch): boolean {
+  if (last.kind !== 'serve') {
+    return false;
+  }
+  const isServerTapped =
+    last.team === 'us' &&
+    rally.touches.some(({playerId}) => playerId !== IMPLIED_SERVER_ID);
+  if (rally.outcome === 'error') {
+    return rally.endingOnly && !isServerTapped;
+  }
+  // With endings only, the absence of taps after the serve says nothing about the rally's length.
+  return rally.endingOnly || (last.team === 'us' && !isServerTapped);
+}
+
 /** Writes the outcome's credits into `touches`, appending any touch that it implies. */
 export function resolveOutcome(
   touches: ClassifiedTouch[],
   outcome: Outcome,
-  endingOnly: boolean,
+  rally: Rally,
 ): RallyCause {
   const last = touches.at(-1);
   if (last === undefined) {
     throw new RangeError('touches must hold at least the serve');
   }
-  // With endings only, the absence of taps after the serve says nothing about the rally's length.
-  const isUnobserved =
-    endingOnly &&
-    last.kind === 'serve' &&
-    (last.touchIndex === null || outcome !== 'error');
   switch (outcome) {
     case 'ace':
       return creditAce(touches);
@@ -167,12 +180,14 @@ export function resolveOutcome(
     case 'blocked':
       return resolveBlocked(touches);
     case 'error':
-      return isUnobserved ? 'fault' : resolveError(touches, last);
+      return isUnobserved(rally, last) ? 'fault' : resolveError(touches, last);
     case 'opponentError':
-      return isUnobserved ? 'fault' : resolveOpponentError(touches, last);
+      return isUnobserved(rally, last)
+        ? 'fault'
+        : resolveOpponentError(touches, last);
     case 'opponentPoint':
-      return isUnobserved
+      return isUnobserved(rally, last)
         ? 'unknown'
-        : resolveOpponentPoint(touches, last, endingOnly);
+        : resolveOpponentPoint(touches, last, rally.endingOnly);
   }
 }

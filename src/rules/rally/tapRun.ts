@@ -1,4 +1,9 @@
-import {OPPONENT_ID, type Rally, type Touch} from 'types/rally';
+import {
+  OPPONENT_ID,
+  UNKNOWN_PLAYER_ID,
+  type Rally,
+  type Touch,
+} from 'types/rally';
 
 /** Our consecutive taps, from the one being classified up to the next opponent tap. */
 export interface TapRun {
@@ -22,4 +27,12 @@ export function getTapRun(
     taps: touches.slice(startIndex, endIndex),
     ending: endIndex < touches.length ? 'opponentTap' : outcome,
   };
+}
+
+/** A player cannot hit twice in a row, so the opponent played the ball in between. */
+export function isSecondHitBy(
+  playerId: string | undefined,
+  tap: Touch,
+): boolean {
+  return tap.playerId === playerId && playerId !== UNKNOWN_PLAYER_ID;
 }
