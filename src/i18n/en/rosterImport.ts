@@ -1,4 +1,42 @@
 export const rosterImport = {
+  title: 'Import players',
+  privacy:
+    'Only numbers, names and positions are kept. You check the list before anything is added.',
+  readFailed: 'That could not be read. Nothing was changed. (%{reason})',
+  paste: {
+    tab: 'Paste',
+    label: 'Players, one on each line',
+    hint: 'Type them, or paste rows from a spreadsheet, an e-mail or a team site.',
+    placeholder: 'Number, name and position, such as\n12 Ana Ortiz OH',
+    preview: 'Preview',
+  },
+  file: {
+    tab: 'CSV file',
+    hint: 'Choose a CSV file of up to %{megabytes} MB with a column of numbers and a column of names. From Excel, save it as “CSV UTF-8” first.',
+    choose: 'Choose a file',
+  },
+  season: {
+    tab: 'Another season',
+    title: 'Copy the players of',
+    emptyTitle: 'No other season yet',
+    emptyHint: 'Paste the players or choose a CSV file instead.',
+  },
+  preview: {
+    title: 'Check the players',
+    hint: 'Tap a checked player to leave them out.',
+    invalidCount: {
+      one: '1 row will be skipped',
+      other: '%{count} rows will be skipped',
+    },
+    invalidHint: 'Go back to make corrections, or add the rest now.',
+    rowNumber: 'Row %{rowNumber}',
+    noName: 'No name',
+    add: {
+      zero: 'No players to add',
+      one: 'Add 1 player',
+      other: 'Add %{count} players',
+    },
+  },
   existingPlayer: 'Already on the roster',
   unknownPosition:
     'The position “%{position}” is not recognized and is left out',

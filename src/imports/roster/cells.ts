@@ -19,5 +19,8 @@ export function parseJersey(cell: string): string | null {
 
 /** Drops case, spaces and punctuation other than "#": "First Name" becomes "firstname". */
 export function buildLookupKey(text: string): string {
-  return text.toLowerCase().replace(/[\s.,:;_*?'’"()/-]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s.,:;_*?'’"()/-]/g, '');
 }

@@ -6,7 +6,7 @@ import {readList} from './readList';
 import {readTable} from './readTable';
 import type {RosterReadResult} from './types';
 
-const MAX_ROSTER_MEGABYTES = 1;
+export const MAX_ROSTER_MEGABYTES = 1;
 export const MAX_ROSTER_BYTES = MAX_ROSTER_MEGABYTES * 1024 * 1024;
 export const MAX_ROSTER_LINE_COUNT = 1000;
 

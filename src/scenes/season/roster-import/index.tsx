@@ -1,11 +1,47 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from 'components/Screen';
+import {useSeasonRosterQuery} from 'context/queries';
+import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
+import {FormScreen} from 'scenes/season/shared/form-screen';
+import {QueryScene} from 'scenes/shared/QueryContent';
+import type {SeasonRoster} from 'stats/report';
+
+import {Preview} from './preview';
+import {SourcePicker} from './SourcePicker';
+import {SubmitButton} from './SubmitButton';
+import {useRosterImportViewModel} from './useRosterImportViewModel';
+
+function RosterImport({roster}: {roster: SeasonRoster}): ReactElement {
+  const viewModel = useRosterImportViewModel(roster);
+  const {previewRows} = viewModel;
+  return (
+    <FormScreen
+      narrow
+      scrolls={previewRows === null}
+      title={translate(
+        previewRows ? 'rosterImport.preview.title' : 'rosterImport.title',
+      )}
+      subtitle={roster.season.name}
+      onBack={viewModel.onBack}
+      dialog={viewModel.discardDialog}
+      failureMessage={viewModel.failureMessage}
+      submitButtons={<SubmitButton viewModel={viewModel} />}>
+      {previewRows ? (
+        <Preview rows={previewRows} onToggleRow={viewModel.onToggleRow} />
+      ) : (
+        <SourcePicker seasonId={roster.season.id} viewModel={viewModel} />
+      )}
+    </FormScreen>
+  );
+}
 
 export function RosterImportScene({
-  navigation,
   route,
 }: SceneProps<'rosterImport'>): ReactElement {
-  return <Screen title={route.name} onBack={navigation.goBack} />;
+  return (
+    <QueryScene query={useSeasonRosterQuery(route.params.seasonId)}>
+      {roster => <RosterImport roster={roster} />}
+    </QueryScene>
+  );
 }
