@@ -1,3 +1,4 @@
+import type {MatchLog} from 'types/match';
 import type {MatchChange, Repository} from 'repositories';
 import {foldMatch} from 'rules/foldMatch';
 
@@ -21,6 +22,8 @@ function storeChange(
 /** Hands every screen the same recorder for a match, so that no two copies of it diverge. */
 export class RecorderRegistry {
   private readonly recorders = new Map<string, MatchRecorder>();
+  /** For each match, how often it was deleted or replaced in the database. */
+  private readonly generations = new Map<string, number>();
   private readonly repository: Repository;
   private readonly writeQueue: WriteQueue;
   private readonly environment: ActionEnvironment;
@@ -46,13 +49,7 @@ export class RecorderRegistry {
     }
     const log = await this.repository.loadMatchLog(matchId);
     // A concurrent call can have opened the match while the log was loading.
-    const recorder =
-      this.findRecorder(matchId) ??
-      new MatchRecorder(foldMatch(log), this.environment, (change, cause) =>
-        this.writeQueue.enqueue(() =>
-          storeChange(this.repository, change, cause),
-        ),
-      );
+    const recorder = this.findRecorder(matchId) ?? this.createRecorder(log);
     this.evictUnusedRecorders();
     this.recorders.set(matchId, recorder);
     return recorder;
@@ -61,6 +58,23 @@ export class RecorderRegistry {
   /** Call after a match was deleted or replaced in the database. */
   evictRecorder(matchId: string): void {
     this.recorders.delete(matchId);
+    this.generations.set(matchId, (this.generations.get(matchId) ?? 0) + 1);
+  }
+
+  private createRecorder(log: MatchLog): MatchRecorder {
+    const generation = this.generations.get(log.match.id);
+    return new MatchRecorder(
+      foldMatch(log),
+      this.environment,
+      (change, cause) => {
+        // A scene can briefly outlive its match, and its changes are relative to a log that is no longer stored.
+        if (generation === this.generations.get(log.match.id)) {
+          this.writeQueue.enqueue(() =>
+            storeChange(this.repository, change, cause),
+          );
+        }
+      },
+    );
   }
 
   private evictUnusedRecorders(): void {
@@ -68,7 +82,7 @@ export class RecorderRegistry {
     if (this.writeQueue.isEmpty()) {
       this.recorders.forEach((recorder, matchId) => {
         if (!recorder.hasSubscribers()) {
-          this.evictRecorder(matchId);
+          this.recorders.delete(matchId);
         }
       });
     }

@@ -12,6 +12,8 @@ export interface SeasonListItem extends Season {
 export interface MatchListItem extends MatchSummary {
   /** Increases with every write to the match. */
   revision: number;
+  /** Set when the summary is corrupt: all but `opponent` and `date` are then defaults. */
+  isUnreadable?: true;
 }
 
 /** One action's effect on a match. Writing the same change twice stores it once. */
@@ -43,10 +45,11 @@ export interface PlayerRepository {
 export interface MatchRepository {
   /** Newest first. */
   listMatches(seasonId: string): Promise<MatchListItem[]>;
-  /** The matches that count in season reports, oldest first. */
+  /** The matches that count in season reports, oldest first. Unreadable ones are included, so that a report can name them. */
   finalMatches(seasonId: string): Promise<MatchListItem[]>;
   /** The live match that was written last. */
   findLiveMatch(): Promise<{id: string; seasonId: string} | null>;
+  /** Rejects with `UnreadableMatchError` when the stored log is corrupt. */
   loadMatchLog(matchId: string): Promise<MatchLog>;
   saveRally(change: MatchChange): Promise<void>;
   undoLast(change: MatchChange): Promise<void>;

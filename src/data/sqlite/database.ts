@@ -17,3 +17,13 @@ export async function selectRows<Row>(
   const {rows} = await database.execute(sql, parameters);
   return rows as Row[];
 }
+
+/** op-sqlite rejects an empty batch. */
+export async function executeStatements(
+  database: SqlDatabase,
+  statements: SqlStatement[],
+): Promise<void> {
+  if (statements.length > 0) {
+    await database.executeBatch(statements);
+  }
+}

@@ -1,6 +1,7 @@
 import type {Repository} from 'repositories';
 
 import {createBackupRepository} from './backups';
+import {detectCorruption} from './corruption';
 import type {SqlDatabase} from './database';
 import {createMatchRepository} from './matches';
 import {createPlayerRepository} from './players';
@@ -9,8 +10,9 @@ import {createSeasonRepository} from './seasons';
 import {createSettingRepository} from './settings';
 
 export async function openSqlRepository(
-  database: SqlDatabase,
+  connection: SqlDatabase,
 ): Promise<Repository> {
+  const database = detectCorruption(connection);
   await database.execute('PRAGMA foreign_keys = ON');
   await migrateDatabase(database);
   return {

@@ -4,19 +4,24 @@ import {summarizeMatch} from 'rules/selectors';
 
 import type {SqlStatement} from './database';
 
-/** `revision` is one counter across all matches, so it orders writes even when the clock is changed. */
+/** One counter for all matches orders writes whatever the clock says, and never repeats after a delete. */
+const INCREMENT_REVISION: SqlStatement = [
+  'UPDATE revision_counter SET value = value + 1',
+];
+
 function buildMatchUpsert({next, changedAt}: MatchChange): SqlStatement {
-  const {id, seasonId, date, createdAt, status, setScores, setsWon} =
+  const {id, seasonId, opponent, date, createdAt, status, setScores, setsWon} =
     summarizeMatch(next);
   return [
-    `INSERT INTO matches (id, season_id, date, created_at, details, status, scores, changed_at, revision)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, (SELECT coalesce(max(revision), 0) + 1 FROM matches))
-     ON CONFLICT (id) DO UPDATE SET date = excluded.date, details = excluded.details,
-       status = excluded.status, scores = excluded.scores,
-       changed_at = excluded.changed_at, revision = excluded.revision`,
+    `INSERT INTO matches (id, season_id, opponent, date, created_at, details, status, scores, changed_at, revision)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, (SELECT value FROM revision_counter))
+     ON CONFLICT (id) DO UPDATE SET opponent = excluded.opponent, date = excluded.date,
+       details = excluded.details, status = excluded.status, scores = excluded.scores,
+       changed_at = excluded.changed_at, revision = excluded.revision, is_changed = 1`,
     [
       id,
       seasonId,
+      opponent,
       date,
       createdAt,
       JSON.stringify(next.log.match),
@@ -31,18 +36,19 @@ function buildSetStatements(
   {events, ...details}: SetLog,
   storedSet: SetLog | undefined,
 ): SqlStatement[] {
+  const setKey = [details.matchId, details.index];
   const storedEvents = storedSet?.events ?? [];
   const statements: SqlStatement[] = [
     [
-      `INSERT INTO sets (id, match_id, set_index, details) VALUES (?, ?, ?, ?)
-       ON CONFLICT (id) DO UPDATE SET details = excluded.details`,
-      [details.id, details.matchId, details.index, JSON.stringify(details)],
+      `INSERT INTO sets (match_id, set_index, details) VALUES (?, ?, ?)
+       ON CONFLICT (match_id, set_index) DO UPDATE SET details = excluded.details`,
+      [...setKey, JSON.stringify(details)],
     ],
   ];
   if (events.length < storedEvents.length) {
     statements.push([
-      'DELETE FROM events WHERE set_id = ? AND seq >= ?',
-      [details.id, events.length],
+      'DELETE FROM events WHERE match_id = ? AND set_index = ? AND seq >= ?',
+      [...setKey, events.length],
     ]);
   }
   const firstChangedIndex = events.findIndex(
@@ -50,9 +56,9 @@ function buildSetStatements(
   );
   if (firstChangedIndex >= 0) {
     statements.push([
-      'INSERT OR REPLACE INTO events (set_id, seq, payload) SELECT ?, key + ?, value FROM json_each(?)',
+      'INSERT OR REPLACE INTO events (match_id, set_index, seq, payload) SELECT ?, ?, key + ?, value FROM json_each(?)',
       [
-        details.id,
+        ...setKey,
         firstChangedIndex,
         JSON.stringify(events.slice(firstChangedIndex)),
       ],
@@ -65,7 +71,7 @@ function buildSetStatements(
 export function buildMatchStatements(change: MatchChange): SqlStatement[] {
   const {match, sets} = change.next.log;
   const storedSets = change.previous?.sets;
-  const statements = [buildMatchUpsert(change)];
+  const statements = [INCREMENT_REVISION, buildMatchUpsert(change)];
   if (storedSets === undefined || storedSets.length > sets.length) {
     statements.push([
       'DELETE FROM sets WHERE match_id = ? AND set_index >= ?',

@@ -1,3 +1,5 @@
+import {DamagedDatabaseError, NewerDatabaseError} from 'repositories/errors';
+
 import {selectRows, type SqlDatabase, type SqlStatement} from './database';
 
 /** MIGRATIONS[n] upgrades schema version n to n + 1. A released migration is never edited. */
@@ -9,7 +11,9 @@ const MIGRATIONS: string[][] = [
       team_name TEXT NOT NULL,
       year INTEGER NOT NULL,
       rule_preset_id TEXT NOT NULL,
-      created_at TEXT NOT NULL
+      created_at TEXT NOT NULL,
+      version_ids TEXT NOT NULL DEFAULT '[]',
+      is_changed INTEGER NOT NULL DEFAULT 1
     )`,
     `CREATE TABLE players (
       id TEXT PRIMARY KEY,
@@ -19,11 +23,15 @@ const MIGRATIONS: string[][] = [
       name TEXT NOT NULL,
       positions TEXT NOT NULL,
       active INTEGER NOT NULL,
+      alias_ids TEXT NOT NULL DEFAULT '[]',
+      version_ids TEXT NOT NULL DEFAULT '[]',
+      is_changed INTEGER NOT NULL DEFAULT 1,
       UNIQUE (season_id, number)
     )`,
     `CREATE TABLE matches (
       id TEXT PRIMARY KEY,
       season_id TEXT NOT NULL REFERENCES seasons ON DELETE CASCADE,
+      opponent TEXT NOT NULL,
       date TEXT NOT NULL,
       created_at TEXT NOT NULL,
       details TEXT NOT NULL,
@@ -31,41 +39,57 @@ const MIGRATIONS: string[][] = [
       scores TEXT NOT NULL,
       revision INTEGER NOT NULL,
       backup_revision INTEGER,
-      changed_at TEXT NOT NULL
+      changed_at TEXT NOT NULL,
+      version_ids TEXT NOT NULL DEFAULT '[]',
+      is_changed INTEGER NOT NULL DEFAULT 1
     )`,
     'CREATE INDEX matches_by_season ON matches (season_id, date, created_at)',
-    'CREATE INDEX matches_by_revision ON matches (revision)',
     "CREATE INDEX live_matches ON matches (revision) WHERE status = 'live'",
     `CREATE TABLE sets (
-      id TEXT PRIMARY KEY,
       match_id TEXT NOT NULL REFERENCES matches ON DELETE CASCADE,
       set_index INTEGER NOT NULL,
       details TEXT NOT NULL,
-      UNIQUE (match_id, set_index)
+      PRIMARY KEY (match_id, set_index)
     )`,
     `CREATE TABLE events (
-      set_id TEXT NOT NULL REFERENCES sets ON DELETE CASCADE,
+      match_id TEXT NOT NULL,
+      set_index INTEGER NOT NULL,
       seq INTEGER NOT NULL,
       payload TEXT NOT NULL,
-      PRIMARY KEY (set_id, seq)
+      PRIMARY KEY (match_id, set_index, seq),
+      FOREIGN KEY (match_id, set_index) REFERENCES sets ON DELETE CASCADE
     )`,
+    'CREATE TABLE revision_counter (value INTEGER NOT NULL)',
+    'INSERT INTO revision_counter (value) VALUES (0)',
     'CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-export async function migrateDatabase(database: SqlDatabase): Promise<void> {
-  const [row] = await selectRows<{user_version: number}>(
+/** Reads the header and the schema only, so its cost does not grow with the data. */
+async function readSupportedVersion(database: SqlDatabase): Promise<number> {
+  const [row] = await selectRows<{version: number; objectCount: number}>(
     database,
-    'PRAGMA user_version',
+    `SELECT user_version AS version, (SELECT count(*) FROM sqlite_schema) AS objectCount
+     FROM pragma_user_version`,
   );
-  const storedVersion = row?.user_version ?? 0;
-  if (storedVersion > SCHEMA_VERSION) {
-    throw new Error(
-      `Database schema version ${storedVersion} exceeds supported version ${SCHEMA_VERSION}`,
+  const {version = 0, objectCount = 0} = row ?? {};
+  if (version > SCHEMA_VERSION) {
+    throw new NewerDatabaseError(
+      `Database schema version ${version} exceeds supported version ${SCHEMA_VERSION}`,
     );
   }
+  if (version < 0 || (version === 0) !== (objectCount === 0)) {
+    throw new DamagedDatabaseError(
+      `Database has schema version ${version} and ${objectCount} schema objects`,
+    );
+  }
+  return version;
+}
+
+export async function migrateDatabase(database: SqlDatabase): Promise<void> {
+  const storedVersion = await readSupportedVersion(database);
   if (storedVersion < SCHEMA_VERSION) {
     const statements = [
       ...MIGRATIONS.slice(storedVersion).flat(),

@@ -3,7 +3,7 @@ import type {SeasonListItem, SeasonRepository} from 'repositories';
 
 import {selectRows, type SqlDatabase, type SqlStatement} from './database';
 
-const SEASON_COLUMNS =
+export const SEASON_COLUMNS =
   'id, name, team_name AS teamName, year, rule_preset_id AS rulePresetId, created_at AS createdAt';
 
 export function buildSeasonUpsert(season: Season): SqlStatement {
@@ -11,7 +11,9 @@ export function buildSeasonUpsert(season: Season): SqlStatement {
     `INSERT INTO seasons (id, name, team_name, year, rule_preset_id, created_at)
      VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET name = excluded.name, team_name = excluded.team_name,
-       year = excluded.year, rule_preset_id = excluded.rule_preset_id`,
+       year = excluded.year, rule_preset_id = excluded.rule_preset_id, is_changed = 1
+     WHERE (name, team_name, year, rule_preset_id)
+       <> (excluded.name, excluded.team_name, excluded.year, excluded.rule_preset_id)`,
     [
       season.id,
       season.name,
