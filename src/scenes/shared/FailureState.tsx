@@ -4,6 +4,8 @@ import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {getErrorMessage} from 'formatting/errors';
 import {translate} from 'i18n';
+import {isStorageError} from 'repositories/errors';
+import {StorageFailure} from 'scenes/backup/storage-failure';
 
 interface FailureStateProps {
   kind: 'loadFailed' | 'screenFailed';
@@ -16,6 +18,9 @@ export function FailureState({
   error,
   onRetry,
 }: FailureStateProps): ReactElement {
+  if (isStorageError(error)) {
+    return <StorageFailure error={error} onRetry={onRetry} />;
+  }
   return (
     <EmptyState
       title={translate(`common.${kind}.title`)}

@@ -1,0 +1,57 @@
+import type {BackupManifest, MatchLabel} from 'types/backup';
+import {formatIsoDate} from 'formatting/dates';
+import {translate} from 'i18n';
+import type {Runtime} from 'operations/runtime';
+import type {ProgressListener} from 'operations/timeSlices';
+import type {Services} from 'services';
+
+import {createBackup, type BackupScope} from './createBackup';
+
+export interface SharedBackup {
+  status: 'shared' | 'cancelled';
+  fileName: string;
+  matchCount: number;
+  unreadableMatches: MatchLabel[];
+}
+
+function buildBackupFileName(
+  {season, matches, createdAt}: BackupManifest,
+  {matchId}: BackupScope,
+): string {
+  const match = matches.find(({id}) => id === matchId);
+  const name = translate('backup.fileName', {
+    subject: match?.opponent ?? season.value.name,
+    date: match?.date ?? formatIsoDate(new Date(createdAt)),
+  });
+  return `${name.replace(/[\s"#%*/:<>?\\|]+/g, '-')}.jsonl`;
+}
+
+/** The matches count as backed up only when the share sheet reports that the file was shared. */
+export async function shareBackup(
+  runtime: Runtime,
+  {fileCache, fileSender}: Pick<Services, 'fileCache' | 'fileSender'>,
+  scope: BackupScope,
+  onProgress?: ProgressListener,
+): Promise<SharedBackup> {
+  const {text, manifest, versions, unreadableMatches} = await createBackup(
+    runtime,
+    scope,
+    onProgress,
+  );
+  const file = await fileCache.writeTextFile({
+    fileName: buildBackupFileName(manifest, scope),
+    // With a more specific type, some apps append an extension or paste the file as text.
+    mimeType: 'application/octet-stream',
+    text,
+  });
+  const status = await fileSender.shareFile(file);
+  if (status === 'shared' && runtime.writeQueue.isEmpty()) {
+    await runtime.repository.markMatchesBackedUp(versions.matches);
+  }
+  return {
+    status,
+    fileName: file.fileName,
+    matchCount: manifest.matches.length,
+    unreadableMatches,
+  };
+}
