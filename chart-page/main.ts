@@ -39,6 +39,7 @@ const fontLoading = document.fonts.load(`1em ${fonts.bold}`);
 async function renderChart(option: EChartsOption): Promise<void> {
   await fontLoading;
   // richText draws the tooltip as SVG text; the default mode assigns innerHTML.
+  // Avoid {a} and {b} in a tooltip formatter: ECharts HTML-escapes them in this mode too.
   const tooltip = option.tooltip && {
     ...option.tooltip,
     renderMode: 'richText',

@@ -4,7 +4,7 @@ import {expect, test, VIEWPORTS} from './support/app';
 
 const buildOption = seriesName => ({
   legend: {},
-  tooltip: {trigger: 'axis', formatter: 'Tooltip {a}'},
+  tooltip: {trigger: 'axis', formatter: `Tooltip ${seriesName}`},
   xAxis: {type: 'category', data: ['Rotation 1']},
   yAxis: {},
   series: [{type: 'bar', name: seriesName, data: [4]}],

@@ -20,7 +20,18 @@ export const haptics: Haptics = {
   confirmOutcome: () => trigger('notificationSuccess'),
 };
 
+/** The native setting is one flag, but scenes in a stack can hold the lock together. */
+let wakeLockHolderCount = 0;
+
 export const wakeLock: WakeLock = {
-  acquire: () => activateKeepAwake(),
-  release: () => deactivateKeepAwake(),
+  acquire() {
+    wakeLockHolderCount += 1;
+    activateKeepAwake();
+  },
+  release() {
+    wakeLockHolderCount -= 1;
+    if (wakeLockHolderCount === 0) {
+      deactivateKeepAwake();
+    }
+  },
 };

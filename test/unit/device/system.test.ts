@@ -28,11 +28,15 @@ test('a touch and an outcome use different haptic patterns', () => {
   ]);
 });
 
-test.each([
-  ['acquire', 'activate'],
-  ['release', 'deactivate'],
-])('wakeLock.%s calls the native %s', (method, nativeMethod) => {
-  wakeLock[method]();
+test('the screen stays awake until the last holder releases the lock', () => {
+  let isAwake = false;
+  ReactNativeKCKeepAwake.activate.mockImplementation(() => (isAwake = true));
+  ReactNativeKCKeepAwake.deactivate.mockImplementation(() => (isAwake = false));
 
-  expect(ReactNativeKCKeepAwake[nativeMethod]).toHaveBeenCalledTimes(1);
+  const states = ['acquire', 'acquire', 'release', 'release'].map(method => {
+    wakeLock[method]();
+    return isAwake;
+  });
+
+  expect(states).toEqual([true, true, true, false]);
 });
