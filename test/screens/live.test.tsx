@@ -1,0 +1,156 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+import {
+  playEvents,
+  playToScore,
+  startNextSet,
+  startTestMatch,
+} from '../support/matches';
+import {createSeededRuntime} from '../support/memoryRepository';
+import {renderApp} from '../support/renderApp';
+
+async function launchLive(
+  recorder = startTestMatch(),
+  repositoryOverrides = {},
+) {
+  const {repository} = await createSeededRuntime({recorders: [recorder]});
+  const services = renderApp({...repository, ...repositoryOverrides});
+  await screen.findByTestId('score-us', {}, {timeout: 20000});
+  const loadEvents = async () =>
+    (await repository.loadMatchLog(recorder.getState().log.match.id)).sets.at(
+      -1,
+    ).events;
+  return {services, loadEvents};
+}
+
+function pressPads(...labels) {
+  labels.forEach(label => fireEvent.press(screen.getByLabelText(label)));
+}
+
+const getScore = () =>
+  ['us', 'them'].map(
+    team => screen.getByTestId(`score-${team}`).props.children,
+  );
+
+test('a tap is shown while its write is still pending', async () => {
+  await launchLive(startTestMatch(), {saveRally: () => new Promise(() => {})});
+  pressPads('5 Lund', 'Ace');
+  expect(screen.getByText('Ace by 5 Lund')).toBeOnTheScreen();
+});
+
+test('three touches on a frozen clock are all stored', async () => {
+  const {loadEvents} = await launchLive();
+  pressPads('5 Lund', 'Opponent', '3 Brandt');
+  await waitFor(async () =>
+    expect((await loadEvents())[0].touches).toHaveLength(3),
+  );
+});
+
+test('each touch and outcome is confirmed by a haptic', async () => {
+  const {services} = await launchLive();
+  pressPads('5 Lund', 'Opponent', 'Ace');
+  expect(services.haptics.confirmTap).toHaveBeenCalledTimes(2);
+  expect(services.haptics.confirmOutcome).toHaveBeenCalledTimes(1);
+});
+
+test('the screen stays awake until Live is left', async () => {
+  const {services} = await launchLive();
+  expect(services.wakeLock.acquire).toHaveBeenCalledTimes(1);
+  expect(services.wakeLock.release).not.toHaveBeenCalled();
+  pressPads('Back');
+  await waitFor(() =>
+    expect(services.wakeLock.release).toHaveBeenCalledTimes(1),
+  );
+});
+
+test('the outcomes are visibly disabled straight after a rally', async () => {
+  await launchLive();
+  pressPads('Ace');
+  expect(screen.getByLabelText('Kill')).toBeDisabled();
+});
+
+test('a reception error asks for no rating', async () => {
+  await launchLive(startTestMatch({setup: {firstServer: 'them'}}));
+  pressPads('7 Novak', 'Error');
+  expect(
+    screen.getByText('Their ace, reception error by 7 Novak'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Pass rating 0')).toBeDisabled();
+});
+
+test('a spot at the far left of their half is stored in their zone 1', async () => {
+  const {loadEvents} = await launchLive();
+  pressPads('Ace');
+  fireEvent(screen.getByTestId('landing-court'), 'layout', {
+    nativeEvent: {layout: {width: 100, height: 100}},
+  });
+  act(() =>
+    fireGestureHandler(
+      getByGestureTestId('landing-tap'),
+      [State.BEGAN, State.ACTIVE, State.END].map(state => ({
+        state,
+        x: 13,
+        y: 13,
+      })),
+    ),
+  );
+  await waitFor(async () =>
+    expect((await loadEvents())[0].touches[0]).toMatchObject({x: 1, y: 1}),
+  );
+});
+
+test('Undo at 0–0 of the first set changes nothing', async () => {
+  await launchLive();
+  pressPads('Undo');
+  expect(screen.getByText('There is nothing to undo.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('5 Lund')).toBeOnTheScreen();
+});
+
+test('after a relaunch a substitution, a timeout and two touches are undone one by one', async () => {
+  const {loadEvents} = await launchLive(
+    playEvents(startTestMatch(), 'sub 15 2', 'timeout us', '5 opp'),
+  );
+  expect(screen.getByLabelText('Opp attack')).toBeOnTheScreen();
+  pressPads('Undo', 'Undo', 'Undo');
+  expect(screen.getByLabelText('2 Raman')).toBeOnTheScreen();
+  pressPads('Undo');
+  expect(screen.getByLabelText('15 Adeyemi')).toBeOnTheScreen();
+  await waitFor(async () => expect(await loadEvents()).toEqual([]));
+});
+
+test('Undo crosses the end of a set', async () => {
+  await launchLive(startNextSet(playToScore(startTestMatch(), 25, 20)));
+  pressPads('Undo', 'Undo');
+  expect(getScore()).toEqual([24, 20]);
+});
+
+test('the video clock shows the time since its start, however few ticks ran', async () => {
+  const {services} = await launchLive(
+    startTestMatch({match: {videoEnabled: true}}),
+  );
+  fireEvent.press(screen.getByText('Start video clock'));
+  services.clock.advanceTime(3_725_000);
+  await waitFor(
+    () =>
+      expect(screen.getByTestId('video-clock')).toHaveTextContent('1:02:05'),
+    {timeout: 5000},
+  );
+});
+
+test("Android's back button asks before leaving", async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await launchLive();
+  const [, handleBackPress] = addListener.mock.calls.at(-1);
+  act(() => {
+    handleBackPress();
+  });
+  platform.restore();
+  expect(screen.getByText('Leave this match?')).toBeOnTheScreen();
+});
