@@ -3,6 +3,7 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {Touchable} from 'react-native-gesture-handler';
 
 import {BUTTON_TONES, type ButtonTone} from 'components/Button/styles';
+import {translate} from 'i18n';
 
 import {useGuidedControl} from './guide';
 import {GUIDE_HIGHLIGHT, useStyles} from './styles';
@@ -38,16 +39,16 @@ export function TapPad({
 }: PropsWithChildren<TapPadProps>): ReactElement {
   const styles = useStyles();
   const {isTarget, runGuided} = useGuidedControl(controlId);
-  // The native button reads only the accessibility* props, and the web one only aria-*.
+  // Unlike View, the native button does not map aria-* props to accessibility* ones.
   return (
     <Touchable
       accessible
       accessibilityRole="button"
       accessibilityLabel={accessibilityLabel}
-      accessibilityHint={accessibilityHint}
-      accessibilityState={{disabled, selected}}
-      aria-label={accessibilityLabel}
-      aria-disabled={disabled}
+      accessibilityHint={
+        selected ? translate('touches.selected') : accessibilityHint
+      }
+      accessibilityState={{disabled}}
       aria-pressed={selected}
       exclusive={false}
       activeOpacity={0.6}

@@ -13,4 +13,5 @@ export const touches = {
   serving: 'Serving',
   rotation: 'Rotation',
   serves: 'serves',
+  selected: 'Selected',
 };
