@@ -1,7 +1,6 @@
 import type {LiberoChange, Substitution} from 'types/events';
 import type {MatchRules} from 'types/match';
 import type {Refusal} from 'types/refusal';
-import type {SetSetup} from 'types/set';
 import type {SetSnapshot} from 'types/state';
 
 import {
@@ -11,14 +10,6 @@ import {
   isFrontRowZone,
   SERVING_ZONE,
 } from './rotation';
-
-/** A libero who came on for an injured player is a regular player while in the line-up. */
-export function listAvailableLiberoIds(
-  {lineup}: SetSnapshot,
-  {liberoIds}: SetSetup,
-): string[] {
-  return liberoIds.filter(liberoId => !lineup.includes(liberoId));
-}
 
 /** True when a libero may serve from the slot that is now in zone 1. */
 export function mayLiberoServe(

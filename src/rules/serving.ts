@@ -9,19 +9,21 @@ import {
 import type {SetLog} from 'types/set';
 import type {SetSnapshot} from 'types/state';
 
-import {
-  applyLiberoServe,
-  getServerId,
-  listAvailableLiberoIds,
-  mayLiberoServe,
-} from './libero';
+import {listAvailableLiberoIds} from './availablePlayers';
+import {applyLiberoServe, getServerId, mayLiberoServe} from './libero';
 import {getPlayerInZone, getSlotInZone, SERVING_ZONE} from './rotation';
 
+/** The players on whom the rally's first tap is our serve. */
 export function listEligibleServerIds(
   snapshot: SetSnapshot,
+  {endingOnly}: Rally,
   set: SetLog,
   rules: MatchRules,
 ): string[] {
+  // An endings-only tap is a rally's last touch, so it is no evidence of a different server.
+  if (endingOnly) {
+    return [getServerId(snapshot)];
+  }
   const playerId = getPlayerInZone(
     snapshot.lineup,
     snapshot.rotation,
@@ -30,18 +32,6 @@ export function listEligibleServerIds(
   return mayLiberoServe(snapshot, rules)
     ? [playerId, ...listAvailableLiberoIds(snapshot, set)]
     : [playerId];
-}
-
-/** An endings-only tap is a rally's last touch, so it is no evidence of a different server. */
-export function listRallyServerIds(
-  snapshot: SetSnapshot,
-  {endingOnly}: Rally,
-  set: SetLog,
-  rules: MatchRules,
-): string[] {
-  return endingOnly
-    ? [getServerId(snapshot)]
-    : listEligibleServerIds(snapshot, set, rules);
 }
 
 function isByServingTeam({servingTeam}: Rally, {playerId}: Touch): boolean {
@@ -99,7 +89,7 @@ export function applyTappedServe(
     serverId === undefined ||
     rally.servingTeam === 'them' ||
     !mayLiberoServe(snapshot, rules) ||
-    !isServeTapped(rally, listRallyServerIds(snapshot, rally, set, rules))
+    !isServeTapped(rally, listEligibleServerIds(snapshot, rally, set, rules))
   ) {
     return snapshot;
   }

@@ -3,11 +3,8 @@ import type {MatchLog, MatchRules} from 'types/match';
 import type {Rally} from 'types/rally';
 import type {Refusal} from 'types/refusal';
 import type {SetState} from 'types/state';
-import {
-  checkLiberoReplacement,
-  learnLiberoForIds,
-  listAvailableLiberoIds,
-} from 'rules/libero';
+import {listAvailableLiberoIds} from 'rules/availablePlayers';
+import {checkLiberoReplacement, learnLiberoForIds} from 'rules/libero';
 import {setRallyOutcome} from 'rules/outcomes';
 import {changeRallyServe} from 'rules/repair';
 import {isValidScore} from 'rules/scoring';

@@ -3,9 +3,10 @@ import type {MatchRules} from 'types/match';
 import type {Rally} from 'types/rally';
 import type {SetLog} from 'types/set';
 import type {RallyEntry} from 'types/state';
-import {getServerId, listAvailableLiberoIds} from 'rules/libero';
+import {listAvailableLiberoIds} from 'rules/availablePlayers';
+import {getServerId} from 'rules/libero';
 import {FRONT_ROW_ZONES, getPlayerInZone} from 'rules/rotation';
-import {alignWithRally, listRallyServerIds} from 'rules/serving';
+import {alignWithRally, listEligibleServerIds} from 'rules/serving';
 
 import {classifyTouches} from './classifyTouches';
 import {resolveOutcome} from './resolveOutcome';
@@ -25,7 +26,7 @@ export function getRallyContext(
     setterIds: set.setterIds,
     liberoIds: listAvailableLiberoIds(snapshot, set),
     impliedServerId: getServerId(snapshot),
-    eligibleServerIds: listRallyServerIds(snapshot, event, set, rules),
+    eligibleServerIds: listEligibleServerIds(snapshot, event, set, rules),
   };
 }
 
