@@ -29,7 +29,7 @@ export function countSubstitutionsLeft(
 /** Checks what holds under any rules: `outId` is on court and `inId` is not. */
 export function checkCourtPresence(
   {lineup}: SetSnapshot,
-  {outId, inId}: SubstitutionRequest,
+  {outId, inId}: SubstitutionPair,
 ): Refusal | null {
   if (!lineup.includes(outId)) {
     return 'playerNotOnCourt';
@@ -38,9 +38,7 @@ export function checkCourtPresence(
 }
 
 /** The set's regular substitutions, with each injury replacement in the injured player's pair. */
-function listRegularPairs({
-  substitutions,
-}: SetSnapshot): SubstitutionPair[] {
+function listRegularPairs({substitutions}: SetSnapshot): SubstitutionPair[] {
   let pairs: SubstitutionPair[] = [];
   for (const {outId, inId, injury} of substitutions) {
     const exchangedIds = {[outId]: inId, [inId]: outId};
@@ -87,7 +85,7 @@ function findPreviousSlot(set: SetState, playerId: string): number | undefined {
 function checkReentry(
   set: SetState,
   {reentry}: MatchRules,
-  {outId, inId}: SubstitutionRequest,
+  {outId, inId}: SubstitutionPair,
 ): Refusal | null {
   if (reentry === 'unrestricted') {
     return null;
