@@ -1,6 +1,7 @@
 import {backup} from './backup';
 import {catchUp} from './catchUp';
 import {common} from './common';
+import {exportFiles} from './exportFiles';
 import {home} from './home';
 import {lineup} from './lineup';
 import {live} from './live';
@@ -25,6 +26,7 @@ export const en = {
   backup,
   catchUp,
   common,
+  exportFiles,
   home,
   lineup,
   live,

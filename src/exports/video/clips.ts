@@ -1,0 +1,31 @@
+import type {AnalyzedSet} from 'stats/analyzeMatch';
+import type {AnalyzedRally} from 'stats/countRally';
+
+/** A rally recorded with a single tap has no duration of its own. */
+const MIN_CLIP_MS = 4000;
+
+export interface Clip extends AnalyzedRally {
+  startMs: number;
+  endMs: number;
+}
+
+export function convertSecondsToMs(seconds: number): number {
+  return Math.round(seconds * 1000);
+}
+
+/** The scored rallies that have a time code, in video order. */
+export function listClips(sets: readonly AnalyzedSet[]): Clip[] {
+  return sets
+    .flatMap(({rallies}) => rallies)
+    .flatMap(rally => {
+      const {videoSeconds, pointTo, durationMs} = rally.entry.event;
+      if (videoSeconds === null || pointTo === null) {
+        return [];
+      }
+      const startMs = convertSecondsToMs(videoSeconds);
+      return [
+        {...rally, startMs, endMs: startMs + Math.max(durationMs, MIN_CLIP_MS)},
+      ];
+    })
+    .sort((left, right) => left.startMs - right.startMs);
+}
