@@ -26,7 +26,9 @@ export const backup = {
     noSeasons: 'Nothing to back up yet. Create a season, or restore one.',
     sharedTitle: 'Backup shared',
     shared: '%{fileName} holds the roster and %{matches}.',
-    cancelled: 'No backup was made, because the file was not saved or sent.',
+    cancelledTitle: 'Not backed up yet',
+    cancelled: 'It counts as a backup once the file is saved or sent.',
+    confirmSaved: 'I saved or sent it',
     failedTitle: 'The backup did not finish',
     leftOutTitle: {
       one: '1 damaged match was left out',
@@ -75,6 +77,7 @@ export const backup = {
     unreadableCopy: 'Cannot be read',
     statuses: {setup: 'Not started', live: 'Live', final: 'Final'},
     rallyCount: {one: '1 rally', other: '%{count} rallies'},
+    jerseyNumber: 'Number %{jersey}',
     inactive: 'Inactive',
     whichCopy: 'Which copy do you want?',
     replaceWarning: 'The copy on this device will be replaced for good.',

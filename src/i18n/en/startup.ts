@@ -1,7 +1,7 @@
 export const startup = {
   damagedDatabase: {
     title: 'Your saved data is damaged',
-    hint: 'Rallybook has not erased anything. Share the data file to keep a copy that may be repairable. To start again after that, reinstall the app and restore your latest backup.',
+    hint: 'Rallybook has not erased anything. Share the data file to keep a copy that may be repairable. Back up any season that still opens. Only then reinstall the app, which erases its data, and restore your backups.',
   },
   newerDatabase: {
     title: 'Update Rallybook to open your data',

@@ -80,6 +80,20 @@ function checkManifest(manifest: BackupManifest): BackupManifest {
   return result.data;
 }
 
+async function storeVersions(
+  {repository}: Runtime,
+  versions: SeasonVersions,
+): Promise<void> {
+  try {
+    await repository.saveSeasonVersions(versions);
+  } catch (error) {
+    // A damaged database needs its backup most. Without the stored ids, a restore at worst asks which copy to keep.
+    if (!(error instanceof DamagedDatabaseError)) {
+      throw error;
+    }
+  }
+}
+
 /** Builds the file's text and stores the new version ids that it holds. */
 export async function createBackup(
   runtime: Runtime,
@@ -135,7 +149,7 @@ export async function createBackup(
     });
   }
   if (!hasUnsavedActions) {
-    await repository.saveSeasonVersions(versions);
+    await storeVersions(runtime, versions);
   }
   return {text, manifest, versions, unreadableMatches};
 }

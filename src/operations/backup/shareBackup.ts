@@ -3,6 +3,7 @@ import {formatIsoDate} from 'formatting/dates';
 import {translate} from 'i18n';
 import type {Runtime} from 'operations/runtime';
 import type {ProgressListener} from 'operations/timeSlices';
+import type {MatchRevision} from 'repositories/backups';
 import type {Services} from 'services';
 
 import {createBackup, type BackupScope} from './createBackup';
@@ -10,7 +11,7 @@ import {createBackup, type BackupScope} from './createBackup';
 export interface SharedBackup {
   status: 'shared' | 'cancelled';
   fileName: string;
-  matchCount: number;
+  matches: MatchRevision[];
   unreadableMatches: MatchLabel[];
 }
 
@@ -24,6 +25,16 @@ function buildBackupFileName(
     date: match?.date ?? formatIsoDate(new Date(createdAt)),
   });
   return `${name.replace(/[\s"#%*/:<>?\\|]+/g, '-')}.jsonl`;
+}
+
+export async function confirmBackup(
+  {repository, writeQueue}: Runtime,
+  matches: readonly MatchRevision[],
+): Promise<void> {
+  // While writes fail this one would too, and a good backup would be reported as failed.
+  if (writeQueue.isEmpty()) {
+    await repository.markMatchesBackedUp(matches);
+  }
 }
 
 /** The matches count as backed up only when the share sheet reports that the file was shared. */
@@ -45,13 +56,13 @@ export async function shareBackup(
     text,
   });
   const status = await fileSender.shareFile(file);
-  if (status === 'shared' && runtime.writeQueue.isEmpty()) {
-    await runtime.repository.markMatchesBackedUp(versions.matches);
+  if (status === 'shared') {
+    await confirmBackup(runtime, versions.matches);
   }
   return {
     status,
     fileName: file.fileName,
-    matchCount: manifest.matches.length,
+    matches: versions.matches,
     unreadableMatches,
   };
 }

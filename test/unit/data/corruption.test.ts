@@ -169,6 +169,17 @@ describe('corrupt rows', () => {
     expect(await listOpponents(target)).toEqual(['Eastside', 'Westview']);
   });
 
+  test('a database that can only be read can still be backed up', async () => {
+    jest
+      .spyOn(device.database, 'executeBatch')
+      .mockRejectedValue(new Error('database disk image is malformed'));
+    const target = await createEmptyDevice();
+
+    await transferSeason(device, target);
+
+    expect(await listOpponents(target)).toEqual(['Eastside', 'Westview']);
+  });
+
   test('corrupt positions do not hide the roster', async () => {
     await device.database.execute("UPDATE players SET positions = '{'");
 

@@ -1,19 +1,38 @@
 import type {ReactElement} from 'react';
 
+import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {formatMatchLabel} from 'formatting/matchLabels';
 import {translate} from 'i18n';
 import type {SharedBackup} from 'operations/backup/shareBackup';
 import {ShareDatabaseButton} from 'scenes/backup/storage-failure/ShareDatabaseButton';
 
+interface ResultNoticesProps {
+  result: SharedBackup;
+  onConfirmSaved: (backup: SharedBackup) => void;
+}
+
 export function ResultNotices({
-  status,
-  fileName,
-  matchCount,
-  unreadableMatches,
-}: SharedBackup): ReactElement {
+  result,
+  onConfirmSaved,
+}: ResultNoticesProps): ReactElement {
+  const {status, fileName, matches, unreadableMatches} = result;
   if (status === 'cancelled') {
-    return <Notice message={translate('backup.create.cancelled')} />;
+    // Android reports a completed share as cancelled unless the receiving app sets a result.
+    return (
+      <Notice
+        tone="warning"
+        title={translate('backup.create.cancelledTitle')}
+        message={translate('backup.create.cancelled')}
+        action={
+          <Button
+            tone="outline"
+            label={translate('backup.create.confirmSaved')}
+            onPress={() => onConfirmSaved(result)}
+          />
+        }
+      />
+    );
   }
   return (
     <>
@@ -21,7 +40,7 @@ export function ResultNotices({
         title={translate('backup.create.sharedTitle')}
         message={translate('backup.create.shared', {
           fileName,
-          matches: translate('backup.matchCount', {count: matchCount}),
+          matches: translate('backup.matchCount', {count: matches.length}),
         })}
       />
       {unreadableMatches.length > 0 && (

@@ -67,7 +67,12 @@ export function TargetCard({target}: {target: BackupTarget}): ReactElement {
           onPress={viewModel.onBackUp}
         />
       )}
-      {viewModel.result && <ResultNotices {...viewModel.result} />}
+      {viewModel.result && (
+        <ResultNotices
+          result={viewModel.result}
+          onConfirmSaved={viewModel.onConfirmSaved}
+        />
+      )}
       {viewModel.error && (
         <FailureNotice
           error={viewModel.error}

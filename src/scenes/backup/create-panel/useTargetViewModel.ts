@@ -4,7 +4,11 @@ import {useState} from 'react';
 import {useStoredMutation} from 'context/queries';
 import {useServices} from 'context/services';
 import type {BackupScope} from 'operations/backup/createBackup';
-import {shareBackup, type SharedBackup} from 'operations/backup/shareBackup';
+import {
+  confirmBackup,
+  shareBackup,
+  type SharedBackup,
+} from 'operations/backup/shareBackup';
 import type {Progress} from 'operations/timeSlices';
 
 interface TargetViewModel {
@@ -15,6 +19,7 @@ interface TargetViewModel {
   result: SharedBackup | undefined;
   error: Error | null;
   onBackUp: () => void;
+  onConfirmSaved: (backup: SharedBackup) => void;
 }
 
 export function useTargetViewModel(scope: BackupScope): TargetViewModel {
@@ -23,15 +28,21 @@ export function useTargetViewModel(scope: BackupScope): TargetViewModel {
   const backup = useStoredMutation<void, SharedBackup>(runtime =>
     shareBackup(runtime, services, scope, setProgress),
   );
+  const confirmation = useStoredMutation(confirmBackup);
   return {
     isBackingUp: backup.isPending,
     isDisabled: useIsMutating() > 0,
     progress,
-    result: backup.data,
-    error: backup.error,
+    result:
+      backup.data && confirmation.isSuccess
+        ? {...backup.data, status: 'shared'}
+        : backup.data,
+    error: backup.error ?? confirmation.error,
     onBackUp() {
       setProgress(null);
+      confirmation.reset();
       backup.mutate();
     },
+    onConfirmSaved: ({matches}) => confirmation.mutate(matches),
   };
 }

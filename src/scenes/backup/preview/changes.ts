@@ -41,7 +41,8 @@ function describeSeasonCopy(season: Season): string {
 
 export function describePlayerCopy(player: Player): string {
   return joinDetails([
-    `${player.jersey} ${player.name}`.trim(),
+    player.name,
+    translate('backup.preview.jerseyNumber', {jersey: player.jersey}),
     describePositions(player),
     player.active ? '' : translate('backup.preview.inactive'),
   ]);
@@ -73,11 +74,15 @@ function describeSeasonChange(season: SeasonComparison): Change {
 }
 
 function describePlayerChange(player: PlayerComparison): Change {
+  const {incoming, stored} = player;
   return {
     ...describeRelation(player),
-    title: formatRosterName((player.stored ?? player.incoming).value),
-    incomingText: describePlayerCopy(player.incoming.value),
-    storedText: player.stored && describePlayerCopy(player.stored.value),
+    title: formatRosterName((stored ?? incoming).value),
+    // A new player's name is already the title.
+    incomingText: describePlayerCopy(
+      stored ? incoming.value : {...incoming.value, name: ''},
+    ),
+    storedText: stored && describePlayerCopy(stored.value),
   };
 }
 

@@ -68,8 +68,22 @@ export function RestorePreviewScreen(props: RestorePreviewProps): ReactElement {
   const styles = useStyles();
   const {isWide} = useTokens();
   const viewModel = useRestorePreviewViewModel(props);
-  const summary = <PreviewSummary preview={props.preview} />;
+  const summary = (
+    <PreviewSummary
+      preview={props.preview}
+      players={viewModel.playerComparisons}
+    />
+  );
   const actions = <PreviewActions viewModel={viewModel} />;
+  const jerseyCards = viewModel.jerseyConflicts.map(conflict => (
+    <JerseyConflictCard
+      key={conflict.incoming.id}
+      conflict={conflict}
+      onChoose={answer =>
+        viewModel.onChoose('isSamePlayer', conflict.incoming.id, answer)
+      }
+    />
+  ));
   return (
     <Screen
       title={translate('backup.preview.title')}
@@ -91,25 +105,19 @@ export function RestorePreviewScreen(props: RestorePreviewProps): ReactElement {
             contentContainerStyle={styles.list}
             ListHeaderComponentStyle={styles.list}
             ListHeaderComponent={
-              <>
-                {!isWide && summary}
-                {viewModel.jerseyConflicts.map(conflict => (
-                  <JerseyConflictCard
-                    key={conflict.incoming.id}
-                    conflict={conflict}
-                    onChoose={answer =>
-                      viewModel.onChoose(
-                        'isSamePlayer',
-                        conflict.incoming.id,
-                        answer,
-                      )
-                    }
-                  />
-                ))}
-              </>
+              isWide && jerseyCards.length === 0 ? null : (
+                <>
+                  {!isWide && summary}
+                  {jerseyCards}
+                </>
+              )
             }
             ListEmptyComponent={
-              <Notice message={translate('backup.preview.nothingToRestore')} />
+              viewModel.canRestore ? null : (
+                <Notice
+                  message={translate('backup.preview.nothingToRestore')}
+                />
+              )
             }
             renderItem={({item}) => (
               <ChangeCard

@@ -6,6 +6,7 @@ import {applyRestore, type RestoreResult} from 'operations/backup/applyRestore';
 import {
   DEFAULT_RESTORE_CHOICES,
   shouldRestore,
+  type Comparison,
   type RestoreChoices,
 } from 'operations/backup/compareVersions';
 import {planRoster, type JerseyConflict} from 'operations/backup/planRoster';
@@ -22,6 +23,7 @@ export interface RestorePreviewProps {
 
 export interface RestorePreviewViewModel {
   changes: Change[];
+  playerComparisons: Comparison[];
   jerseyConflicts: JerseyConflict[];
   choices: RestoreChoices;
   canRestore: boolean;
@@ -55,9 +57,18 @@ export function useRestorePreviewViewModel({
   };
   // The back gesture and Android's back button close the preview, not the scene.
   usePreventRemove(true, onBack);
+  const {jerseyConflicts} = planRoster(preview, choices);
+  const mergedIds = jerseyConflicts
+    .filter(({replacementNumber}) => replacementNumber === null)
+    .map(({incoming}) => incoming.id);
   return {
-    changes,
-    jerseyConflicts: planRoster(preview, choices).jerseyConflicts,
+    changes: changes.filter(({id}) => !mergedIds.includes(id)),
+    // A merge updates a player on this device and adds none.
+    playerComparisons: preview.players.map(({id, relation}) => ({
+      id,
+      relation: mergedIds.includes(id) ? 'newer' : relation,
+    })),
+    jerseyConflicts,
     choices,
     canRestore: changes.some(change => shouldRestore(change, choices)),
     isRestoring: restore.isPending,

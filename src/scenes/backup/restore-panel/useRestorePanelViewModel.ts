@@ -25,7 +25,6 @@ export function useRestorePanelViewModel(
   const {filePicker} = useServices();
   const [fileName, setFileName] = useState<string | null>(null);
   const [progress, setProgress] = useState<Progress | null>(null);
-  // The preview is not the mutation's result, because the mutation cache would keep it in memory.
   const {mutate, isPending, error} = useMutation({
     async mutationFn() {
       setFileName(null);

@@ -63,9 +63,11 @@ function CountTiles({subject, comparisons}: CountTilesProps): ReactElement {
 }
 
 export function PreviewSummary({
-  preview: {season, matches, players, createdAt},
+  preview: {season, matches, createdAt},
+  players,
 }: {
   preview: RestorePreview;
+  players: readonly Comparison[];
 }): ReactElement {
   return (
     <Panel
