@@ -28,7 +28,7 @@ export function createQueryClient(): QueryClient {
         refetchOnWindowFocus: false,
         gcTime: 0,
       },
-      mutations: {networkMode: 'always'},
+      mutations: {networkMode: 'always', gcTime: 0},
     },
   });
 }
