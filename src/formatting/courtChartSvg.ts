@@ -91,14 +91,23 @@ function clampCoordinate(coordinate: number, chartSize: number): number {
   return Math.round(Math.min(Math.max(coordinate, margin), chartSize - margin));
 }
 
+/** The spots that are drawn as markers. A heat map counts the others in their zones. */
+export function selectMarkedSpots(
+  spots: readonly ChartSpot[],
+  mode: CourtChartMode,
+): readonly ChartSpot[] {
+  return mode === 'heatMap' ? spots.filter(isOutOfBounds) : spots;
+}
+
 function drawSpots(
   spots: readonly ChartSpot[],
-  {half, palette}: CourtChartOptions,
+  {half, mode, palette}: CourtChartOptions,
 ): string {
   const radius =
     spots.length > DENSE_SPOT_COUNT ? DENSE_MARKER_RADIUS : MARKER_RADIUS;
+  const markedSpots = selectMarkedSpots(spots, mode);
   return PAINT_ORDER.map(result => {
-    const centers = spots
+    const centers = markedSpots
       .filter(spot => spot.result === result)
       .map(spot => convertSpotToChart(spot, half))
       .map(({x, y}) => ({
@@ -174,16 +183,15 @@ export function buildCourtChartSvg(
   options: CourtChartOptions,
 ): string {
   const {half, mode, palette} = options;
-  const isHeatMap = mode === 'heatMap';
   return wrapSvg(
     CHART_WIDTH,
     CHART_HEIGHT,
     [
       `<rect width="${CHART_WIDTH}" height="${CHART_HEIGHT}" rx="12" fill="${palette.surround}"/>`,
       `<rect x="${OUT_BAND}" y="${getCourtTop(half)}" width="${COURT_SIZE}" height="${COURT_SIZE}" fill="${palette.floor[half]}"/>`,
-      isHeatMap ? drawHeatMap(spots, options) : '',
+      mode === 'heatMap' ? drawHeatMap(spots, options) : '',
       drawCourtLines(options),
-      drawSpots(isHeatMap ? spots.filter(isOutOfBounds) : spots, options),
+      drawSpots(spots, options),
     ].join(''),
   );
 }

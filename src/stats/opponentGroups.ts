@@ -1,4 +1,5 @@
 import type {AnalyzedMatch} from './analyzeMatch';
+import {normalizeName} from './seasonFilter';
 
 export interface OpponentGroup {
   key: string;
@@ -14,7 +15,7 @@ export function groupMatchesByOpponent(
   const groups = new Map<string, OpponentGroup>();
   for (const match of matches) {
     const name = match.state.log.match.opponent;
-    const key = name.trim().toLowerCase();
+    const key = normalizeName(name);
     const group = groups.get(key) ?? {key, name, matches: []};
     group.matches.push(match);
     groups.set(key, group);

@@ -20,7 +20,7 @@ export const EMPTY_SEASON_FILTER: SeasonFilter = {
   scrimmage: null,
 };
 
-function normalizeName(name: string): string {
+export function normalizeName(name: string): string {
   return name.trim().toLowerCase();
 }
 

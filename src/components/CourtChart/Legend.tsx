@@ -5,7 +5,11 @@ import {SvgXml} from 'react-native-svg';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {SCREEN_COURT_PALETTE} from 'configuration/courtPalettes';
-import {buildMarkerSvg, type CourtChartMode} from 'formatting/courtChartSvg';
+import {
+  buildMarkerSvg,
+  selectMarkedSpots,
+  type CourtChartMode,
+} from 'formatting/courtChartSvg';
 import {formatZoneCount, listLegendEntries} from 'formatting/spots';
 import {isOutOfBounds} from 'rules/zones';
 import type {ChartSpot, SpotFilter, SpotResult} from 'stats/spots';
@@ -60,8 +64,8 @@ export function Legend({
   onSelect,
 }: LegendProps): ReactElement {
   const styles = useStyles();
-  const outSpots = spots.filter(isOutOfBounds);
-  const markedSpots = mode === 'heatMap' ? outSpots : spots;
+  const outCount = spots.filter(isOutOfBounds).length;
+  const markedSpots = selectMarkedSpots(spots, mode);
   return (
     <View style={[styles.legend, onSelect && styles.buttonLegend]}>
       {listLegendEntries(spots, skill).map(({result, text}) => (
@@ -76,9 +80,9 @@ export function Legend({
           onPress={onSelect && (() => onSelect({result}))}
         />
       ))}
-      {mode === 'heatMap' && outSpots.length > 0 && (
+      {mode === 'heatMap' && outCount > 0 && (
         <LegendItem
-          text={formatZoneCount(null, outSpots.length)}
+          text={formatZoneCount(null, outCount)}
           onPress={onSelect && (() => onSelect({zone: null}))}
         />
       )}

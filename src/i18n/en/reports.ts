@@ -7,7 +7,7 @@ export const reports = {
     export: 'Export',
     scope: 'Whole match or one set',
     wholeMatch: 'Whole match, %{result}',
-    inProgress: 'Match',
+    inProgress: 'In play',
   },
   tabs: {
     boxScore: 'Box score',

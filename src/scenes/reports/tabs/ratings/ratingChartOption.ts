@@ -1,9 +1,7 @@
 import type {BarSeriesOption, EChartsOption} from 'echarts';
 
 import {colors} from 'configuration/colors';
-import {formatPercentage} from 'formatting/numbers';
 import {listColumnCells, type ReportTable} from 'formatting/tables/reportTable';
-import {createRatio} from 'stats/ratios';
 
 const LEGEND_HEIGHT = 28;
 const ROW_HEIGHT = 28;
@@ -27,13 +25,13 @@ const COLORS_BY_COLUMN_ID: Record<string, {fill: string; label: string}> = {
 };
 
 /** A segment below this percentage is too narrow for its label. */
-const MIN_LABELED_PERCENTAGE = 15;
+const MIN_LABELED_PERCENTAGE = 8;
 
 export function getRatingChartHeight({rows}: ReportTable): number {
   return LEGEND_HEIGHT + rows.length * ROW_HEIGHT;
 }
 
-/** Each player's rated balls as one full-width bar, split by rating with the best first. */
+/** Each player's rated balls as one full-width bar, split by rating and labeled with counts. */
 export function buildRatingChartOption(table: ReportTable): EChartsOption {
   const ratings = table.columns.flatMap(({id, abbreviation}) => {
     const ratingColors = COLORS_BY_COLUMN_ID[id];
@@ -76,13 +74,12 @@ export function buildRatingChartOption(table: ReportTable): EChartsOption {
         if (count === 0) {
           return null;
         }
-        const share = createRatio(count, countRatedBalls(rowIndex));
-        const percentage = (100 * share.numerator) / share.denominator;
+        const percentage = (100 * count) / countRatedBalls(rowIndex);
         return {
           value: percentage,
           label: {
             show: percentage >= MIN_LABELED_PERCENTAGE,
-            formatter: formatPercentage(share),
+            formatter: String(count),
             color: ratingColors.label,
             fontSize: 11,
           },

@@ -9,15 +9,18 @@ import {translate} from 'i18n';
 import {ChipRow} from 'scenes/reports/tabs/parts/chip-row';
 import type {RotationMetric} from 'stats/metrics';
 import type {Report} from 'stats/report';
-import {ROTATION_STATISTIC_IDS} from 'stats/rotationStatistics';
 
 import {buildRotationChartOption} from './rotationChartOption';
 
 const GROUPINGS = ['rotations', 'setterZones'] as const;
-/** The chart shows the point difference, which leaves a table that fits a phone. */
-const TABLE_COLUMN_IDS = ROTATION_STATISTIC_IDS.filter(
-  id => id !== 'pointDifference',
-);
+/** The rates come first, because the chart already shows the points and their difference. */
+const TABLE_COLUMN_IDS = [
+  'sideOutRate',
+  'firstBallSideOutRate',
+  'servePointRate',
+  'pointsWon',
+  'pointsLost',
+] as const;
 const CHART_HEIGHT = 200;
 
 export function RotationPanel({report}: {report: Report}): ReactElement {

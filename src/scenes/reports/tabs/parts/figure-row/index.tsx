@@ -26,7 +26,9 @@ export function FigureRow({totals, labelField}: FigureRowProps): ReactElement {
           <Text variant="label" tone="gold" align="center">
             {column[labelField]}
           </Text>
-          <Text variant="figure">{cell.text}</Text>
+          <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+            {cell.text}
+          </Text>
           {cell.detail !== null && (
             <Text variant="caption" tone="muted" align="center">
               {cell.detail}

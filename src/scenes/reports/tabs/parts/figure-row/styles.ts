@@ -4,7 +4,7 @@ import {createStylesHook, radii, spacing} from 'theme';
 export const useStyles = createStylesHook(({isWide}) => ({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: '30%',
     alignItems: 'center',
     padding: spacing.sm,
