@@ -7,7 +7,7 @@ import {formatTeamName} from './names';
 import {formatScore} from './numbers';
 import {joinDetails} from './seasons';
 
-/** "Falcons vs Eastside · Tue, Sep 1, 2026 · Set 2: 25–20", or the team, season and match count. */
+/** The teams and date with the set scores on a second line, or the team, season and match count. */
 export function describeReportSubject({
   scope,
   season,
@@ -30,14 +30,14 @@ export function describeReportSubject({
         ? formatSetScore(state)
         : formatScore(state.current.usScore, state.current.themScore),
     );
-  return joinDetails([
+  const heading = joinDetails([
     translate('reports.basis.teams', {
       team,
       opponent: match.opponent || translate('volleyball.opponent'),
     }),
     formatMatchDate(match.date),
-    setScores.join(', '),
   ]);
+  return `${heading}\n${setScores.join(', ')}`;
 }
 
 /** "Set 2: 25–20". */

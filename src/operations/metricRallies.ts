@@ -27,7 +27,7 @@ export async function loadMetricRallies(
   const matchRallies: MatchRally[] = [];
   let sliceStartTime = runtime.clock.getTime();
   for (const {state, sets} of matches) {
-    if (runtime.clock.getTime() - sliceStartTime >= TIME_SLICE_MS) {
+    if (Math.abs(runtime.clock.getTime() - sliceStartTime) >= TIME_SLICE_MS) {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       sliceStartTime = runtime.clock.getTime();
     }

@@ -16,7 +16,6 @@ interface CourtChartProps extends LegendProps {
   title: string;
   /** The half that the balls land in. */
   half: Team;
-  showsLegend?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,7 +23,6 @@ interface CourtChartProps extends LegendProps {
 export function CourtChart({
   title,
   half,
-  showsLegend = true,
   style,
   ...legendProps
 }: CourtChartProps): ReactElement {
@@ -49,7 +47,7 @@ export function CourtChart({
           <ZoneButtons spots={spots} half={half} onSelect={onSelect} />
         )}
       </View>
-      {showsLegend && <Legend {...legendProps} />}
+      <Legend {...legendProps} />
     </View>
   );
 }

@@ -60,7 +60,7 @@ export const reports = {
     },
   },
   rallyList: {
-    hint: 'Tap a rally to correct it.',
+    hint: 'Each rally is listed once. Tap one to correct it.',
     empty: {
       title: 'No rallies left here',
       hint: 'No rally counts toward this number any more. Go back to see the updated report.',
@@ -84,6 +84,7 @@ export const reports = {
   },
   ratings: {
     chart: '%{title} by player, as a chart. The table below has the numbers.',
+    ballCount: '×%{ballCount}',
     unrated: {
       pass: 'Too few passes are rated for an average. On Live, tap 0 to 3 after each pass.',
       serve:

@@ -7,6 +7,6 @@ export const useStyles = createStylesHook(({isWide, isTablet}) => ({
   },
   column: {
     flex: isWide ? 1 : undefined,
-    gap: isTablet ? spacing.xl : spacing.md,
+    gap: isTablet ? spacing.xl : spacing.sm,
   },
 }));

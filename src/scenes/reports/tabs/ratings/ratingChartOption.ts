@@ -2,6 +2,7 @@ import type {BarSeriesOption, EChartsOption} from 'echarts';
 
 import {colors} from 'configuration/colors';
 import {listColumnCells, type ReportTable} from 'formatting/tables/reportTable';
+import {translate} from 'i18n';
 
 const LEGEND_HEIGHT = 28;
 const ROW_HEIGHT = 28;
@@ -25,7 +26,7 @@ const COLORS_BY_COLUMN_ID: Record<string, {fill: string; label: string}> = {
 };
 
 /** A segment below this percentage is too narrow for its label. */
-const MIN_LABELED_PERCENTAGE = 8;
+const MIN_LABELED_PERCENTAGE = 12;
 
 export function getRatingChartHeight({rows}: ReportTable): number {
   return LEGEND_HEIGHT + rows.length * ROW_HEIGHT;
@@ -79,7 +80,9 @@ export function buildRatingChartOption(table: ReportTable): EChartsOption {
           value: percentage,
           label: {
             show: percentage >= MIN_LABELED_PERCENTAGE,
-            formatter: String(count),
+            formatter: translate('reports.ratings.ballCount', {
+              ballCount: count,
+            }),
             color: ratingColors.label,
             fontSize: 11,
           },
