@@ -1,4 +1,4 @@
-import {TEAMS, type Team} from 'types/rally';
+import type {Team} from 'types/rally';
 import type {SetSnapshot} from 'types/state';
 import {
   getTeamScore,
