@@ -1,3 +1,5 @@
+import {dequal} from 'dequal';
+
 import type {SetLog} from 'types/set';
 import type {MatchChange} from 'repositories';
 import {summarizeMatch} from 'rules/selectors';
@@ -38,13 +40,14 @@ function buildSetStatements(
 ): SqlStatement[] {
   const setKey = [details.matchId, details.index];
   const storedEvents = storedSet?.events ?? [];
-  const statements: SqlStatement[] = [
-    [
+  const statements: SqlStatement[] = [];
+  if (!dequal({...details, events: storedEvents}, storedSet)) {
+    statements.push([
       `INSERT INTO sets (match_id, set_index, details) VALUES (?, ?, ?)
        ON CONFLICT (match_id, set_index) DO UPDATE SET details = excluded.details`,
       [...setKey, JSON.stringify(details)],
-    ],
-  ];
+    ]);
+  }
   if (events.length < storedEvents.length) {
     statements.push([
       'DELETE FROM events WHERE match_id = ? AND set_index = ? AND seq >= ?',
