@@ -1,11 +1,7 @@
 import type {Match} from 'types/match';
 import type {MatchState, SetState} from 'types/state';
 import {foldSet} from 'rules/foldSet';
-import {
-  hasSameScore,
-  listFormatEffects,
-  type FormatEffect,
-} from 'rules/formatEffects';
+import {listFormatEffects, type FormatEffect} from 'rules/formatEffects';
 import {setRallyOutcome} from 'rules/outcomes';
 import {findSetWinner} from 'rules/scoring';
 import {findOpenRally} from 'rules/selectors';
@@ -72,11 +68,13 @@ function listPinActions(
     set.log.events.some(({type}) => type === 'setEnd');
   const mayReopen =
     includesFinishedSets && set === state.sets.at(-1) && !match.endedManually;
+  // Only the starting score changes a score, and it moves both teams alike.
+  const isRescored = refoldedSet.current.usScore !== set.current.usScore;
   const actions: MatchAction[] = [];
   if (!staysFinished && !mayReopen) {
     actions.push(pinWinner(set, ids));
   }
-  if (!includesFinishedSets && !hasSameScore(set, refoldedSet)) {
+  if (!includesFinishedSets && isRescored) {
     actions.push(pinStartingScore(set, ids));
   }
   return actions;

@@ -1,7 +1,7 @@
 import type {TeamCounts} from 'types/match';
-import type {MatchState, SetState} from 'types/state';
+import type {Conflict, MatchState, SetState} from 'types/state';
 
-import {findNewConflicts} from './newConflicts';
+import {getRepairEffects, type RepairEffects} from './repairEffects';
 
 interface SetEffect {
   type: 'setEnds' | 'setReopens' | 'setRescored' | 'setKept';
@@ -26,23 +26,20 @@ function createSetEffect(
   };
 }
 
-export function hasSameScore(first: SetState, second: SetState): boolean {
-  return (
-    first.current.usScore === second.current.usScore &&
-    first.current.themScore === second.current.themScore
-  );
-}
-
-function listSetEffects(before: SetState, after: SetState): SetEffect[] {
-  if (before.status !== after.status) {
-    const type = after.status === 'final' ? 'setEnds' : 'setReopens';
-    return [createSetEffect(type, after)];
+function listSetEffects({
+  setBefore,
+  setAfter,
+  changesScore,
+}: RepairEffects): SetEffect[] {
+  if (setBefore.status !== setAfter.status) {
+    const type = setAfter.status === 'final' ? 'setEnds' : 'setReopens';
+    return [createSetEffect(type, setAfter)];
   }
-  if (!hasSameScore(before, after)) {
-    return [createSetEffect('setRescored', after)];
+  if (changesScore) {
+    return [createSetEffect('setRescored', setAfter)];
   }
-  const isPinned = after.log.events.length > before.log.events.length;
-  return isPinned ? [createSetEffect('setKept', after)] : [];
+  const isPinned = setAfter.log.events.length > setBefore.log.events.length;
+  return isPinned ? [createSetEffect('setKept', setAfter)] : [];
 }
 
 function listMatchEffects(
@@ -55,11 +52,7 @@ function listMatchEffects(
   return [{type: status === 'final' ? 'matchEnds' : 'matchReopens', setsWon}];
 }
 
-function listConflictEffects(
-  before: MatchState,
-  after: MatchState,
-): FormatEffect[] {
-  const conflicts = findNewConflicts(before, after);
+function listConflictEffects(conflicts: readonly Conflict[]): FormatEffect[] {
   return (['afterSetEnd', 'afterMatchEnd'] as const)
     .map(type => ({
       type,
@@ -73,11 +66,14 @@ export function listFormatEffects(
   before: MatchState,
   after: MatchState,
 ): FormatEffect[] {
+  const comparisons = before.sets.map(({log}) =>
+    getRepairEffects(before, after, log.index),
+  );
+  // Each comparison lists the new conflicts of the whole match.
+  const newConflicts = comparisons[0]?.newConflicts ?? [];
   return [
-    ...before.sets.flatMap((set, index) =>
-      listSetEffects(set, after.sets[index] ?? set),
-    ),
+    ...comparisons.flatMap(listSetEffects),
     ...listMatchEffects(before, after),
-    ...listConflictEffects(before, after),
+    ...listConflictEffects(newConflicts),
   ];
 }

@@ -17,6 +17,7 @@ export const lineup = {
   },
   prompts: {
     fill: 'Tap players in serve order. Next: zone %{zone}.',
+    setter: 'No setter is marked. Choose one below.',
     change: 'Tap a zone to replace or swap its player.',
     slotSelected: 'Tap a player for zone %{zone}, or a zone to swap.',
     playerSelected: 'Tap the zone for number %{jersey}.',
@@ -53,7 +54,6 @@ export const lineup = {
     },
   },
   incomplete: {
-    shortRoster: 'Add at least 6 players',
     players: {
       one: 'Place 1 more player on the court.',
       other: 'Place %{count} more players on the court.',

@@ -39,9 +39,7 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const {isWide, isTablet} = useTokens();
-  // A phone in landscape has no height to spare for a footer.
-  const submitsFromHeader = isWide && !isTablet;
+  const {isWide, isLandscape} = useTokens();
   const submitButton = (
     <Button
       tone="accent"
@@ -75,10 +73,11 @@ export function FormScreen({
   return (
     <Screen
       title={title}
-      subtitle={submitsFromHeader ? (disabledReason ?? subtitle) : subtitle}
+      subtitle={isLandscape ? (disabledReason ?? subtitle) : subtitle}
       onBack={navigation.goBack}
-      actions={submitsFromHeader && submitButton}
-      footer={submitsFromHeader ? notice : footer}
+      // A landscape window has no height to spare for a footer.
+      actions={isLandscape && submitButton}
+      footer={isLandscape ? notice : footer}
       dialog={dialog}
       scrolls={!isWide}>
       {isWide ? (

@@ -29,7 +29,7 @@ function describeIncompleteDraft(
 ): string | null {
   const emptySlotCount = LINEUP_SIZE - listPlacedIds(draft).length;
   if (playerCount < LINEUP_SIZE) {
-    return translate('lineup.incomplete.shortRoster');
+    return translate('season.shortRoster.title');
   }
   if (emptySlotCount === LINEUP_SIZE) {
     return translate('lineup.incomplete.noPlayers');

@@ -34,7 +34,10 @@ function getPrompt(draft: LineupDraft, {slot, player}: Selection): string {
   }
   const targetSlot = slot ?? findEmptySlot(draft);
   if (targetSlot === null) {
-    return translate('lineup.prompts.change');
+    const hasSetter = draft.setterIds.some(id => draft.lineup.includes(id));
+    return translate(
+      hasSetter ? 'lineup.prompts.change' : 'lineup.prompts.setter',
+    );
   }
   return translate(
     draft.lineup[targetSlot]

@@ -7,7 +7,7 @@ import type {SetLog} from 'types/set';
 import type {Conflict} from 'types/state';
 import {useMatchState, type OpenMatch} from 'context/match';
 import type {MatchAction} from 'operations/actions/types';
-import {findNewConflicts} from 'rules/newConflicts';
+import {getRepairEffects} from 'rules/repairEffects';
 import {extractSetSetup} from 'rules/setSetup';
 import {useActionSubmission} from 'scenes/match/form-screen/useActionSubmission';
 import {
@@ -62,7 +62,9 @@ export function useLineupCorrectionViewModel(
   const saveUnlessConflicting = (): void => {
     const preview = correction ? recorder.preview(correction) : state;
     const newConflicts =
-      typeof preview === 'string' ? [] : findNewConflicts(state, preview);
+      typeof preview === 'string'
+        ? []
+        : getRepairEffects(state, preview, set.index).newConflicts;
     if (newConflicts.length > 0) {
       setConflicts(newConflicts);
     } else {
