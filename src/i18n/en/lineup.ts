@@ -68,10 +68,8 @@ export const lineup = {
     conflictsHint:
       'The score stays. Whatever still does not fit is flagged in the Rally Log.',
     conflicts: {
-      serveOrder: {
-        one: '1 rally no longer follows the serve order.',
-        other: '%{count} rallies no longer follow the serve order.',
-      },
+      serveOrder:
+        'The rallies no longer follow from this first serve and rotation.',
       playerNotOnCourt: {
         one: '1 rally has a touch by a player who would not be on court.',
         other:

@@ -64,6 +64,7 @@ export function FormScreen({
   );
   const renderPane = (content: ReactNode): ReactElement => (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={styles.pane}
       contentContainerStyle={styles.paneContent}>
