@@ -1,4 +1,6 @@
-import {expect, getButton} from './app';
+import {expect, getButton, pressButtons} from './app';
+import {chooseFromMore} from './live';
+import {getField, openSeason} from './season';
 
 /** The sample roster's starters, in serve order. */
 export const SAMPLE_LINEUP = [
@@ -9,9 +11,6 @@ export const SAMPLE_LINEUP = [
   '7 Novak',
   '21 Reyes',
 ];
-
-export const getTextField = (page, name) =>
-  page.getByRole('textbox', {name, exact: true});
 
 export const getSwitch = (page, name) =>
   page.getByRole('switch', {name, exact: true});
@@ -40,7 +39,7 @@ export async function expandMoreOptions(page) {
 /** Launches the app with the sample season and opens Match Setup. */
 export async function openSampleMatchSetup(page, sampleVariant = 'roster') {
   await page.goto(`/?sample=${sampleVariant}`);
-  await page.getByRole('button', {name: /^Sample season/}).click();
+  await openSeason(page);
   await getButton(page, 'New match').click();
 }
 
@@ -57,7 +56,7 @@ export async function setUpMatch(
     firstServe = 'Us',
   } = {},
 ) {
-  await getTextField(page, 'Opponent').fill(opponent);
+  await getField(page, 'Opponent').fill(opponent);
   if (bestOf !== undefined) {
     await getChoice(page, 'Sets', `Best of ${bestOf}`).click();
   }
@@ -78,4 +77,11 @@ export async function startNextSet(page, {firstServe = undefined} = {}) {
   }
   await page.getByRole('button', {name: /^Start set \d$/}).click();
   await expect(getZone(page, 1)).toBeHidden();
+}
+
+/** From Live: gives the set to the team named `winnerName` and opens the next line-up. */
+export async function endSetAndOpenLineup(page, winnerName = 'Falcons') {
+  await chooseFromMore(page, 'End Set');
+  await getChoice(page, 'Who won the set', winnerName).click();
+  await pressButtons(page, 'End Set', 'Next set');
 }
