@@ -6,6 +6,7 @@ import {
 } from '../../support/nativeModules';
 
 import {SCHEMA_VERSION} from 'data/sqlite/schema';
+import {DamagedDatabaseError, NewerDatabaseError} from 'repositories/errors';
 import {createStorage} from 'services/device/storage';
 
 import {openMemoryDatabase} from '../../../dev/node/memoryDatabase';
@@ -66,7 +67,9 @@ test('rejects a damaged file and starts no transaction', async () => {
   const database = await connectDatabase(Uint8Array.from(DAMAGED_BYTES));
   const executeBatch = jest.spyOn(database, 'executeBatch');
 
-  await expect(createStorage().openRepository()).rejects.toThrow();
+  await expect(createStorage().openRepository()).rejects.toThrow(
+    DamagedDatabaseError,
+  );
 
   expect(executeBatch).not.toHaveBeenCalled();
 });
@@ -76,7 +79,9 @@ test('rejects a newer file and leaves its bytes unchanged', async () => {
   await database.execute(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
   const originalBytes = database.exportBytes();
 
-  await expect(createStorage().openRepository()).rejects.toThrow(/version/);
+  await expect(createStorage().openRepository()).rejects.toThrow(
+    NewerDatabaseError,
+  );
 
   expect(database.exportBytes()).toEqual(originalBytes);
 });
