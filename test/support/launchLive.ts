@@ -1,0 +1,35 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {startTestMatch, TEST_PLAYERS} from './matches';
+import {createSeededRuntime} from './memoryRepository';
+import {renderApp} from './renderApp';
+
+const SCENE_TIMEOUT = {timeout: 20000};
+
+export function pressByRole(role, ...names) {
+  names.forEach(name => fireEvent.press(screen.getByRole(role, {name})));
+}
+
+/** Stores the recorder's match and launches the app, which resumes it on Live. */
+export async function launchLive(
+  recorder = startTestMatch(),
+  repositoryOverrides = {},
+  players = TEST_PLAYERS,
+) {
+  const {repository} = await createSeededRuntime({
+    recorders: [recorder],
+    players,
+  });
+  const services = renderApp({...repository, ...repositoryOverrides});
+  await screen.findByTestId('score-us', {}, SCENE_TIMEOUT);
+  const matchId = recorder.getState().log.match.id;
+  const loadEvents = async () =>
+    (await repository.loadMatchLog(matchId)).sets.at(-1).events;
+  return {repository, services, loadEvents};
+}
+
+/** Presses `buttonNames` on Live and waits for the scene that shows `expectedText`. */
+export async function openSceneFromLive(buttonNames, expectedText) {
+  pressByRole('button', ...buttonNames);
+  await screen.findByText(expectedText, {}, SCENE_TIMEOUT);
+}
