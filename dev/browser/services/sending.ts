@@ -1,3 +1,6 @@
+import {toPng} from 'html-to-image';
+
+import {colors} from 'configuration/colors';
 import type {
   CachedFile,
   FileCache,
@@ -5,13 +8,6 @@ import type {
   PdfRenderer,
   ViewCapture,
 } from 'services/files';
-
-function downloadFile({uri, fileName}: CachedFile): void {
-  const link = document.createElement('a');
-  link.href = uri;
-  link.download = fileName;
-  link.click();
-}
 
 export const fileCache: FileCache = {
   writeTextFile: async ({fileName, mimeType, text}) => ({
@@ -21,18 +17,51 @@ export const fileCache: FileCache = {
   }),
 };
 
+/** A page cannot write a PDF, so the file is the report's HTML; the browser's print dialog saves that as a PDF. */
+export const pdfRenderer: PdfRenderer = {
+  renderPdf: ({fileName, html, pageSize}) =>
+    fileCache.writeTextFile({
+      fileName: fileName.replace(/\.pdf$/, '.html'),
+      mimeType: 'text/html',
+      text: html.replace(
+        '</head>',
+        `<style>@page { size: ${pageSize.width}pt ${pageSize.height}pt; }</style></head>`,
+      ),
+    }),
+};
+
 export const fileSender: FileSender = {
-  async shareFile(file) {
-    downloadFile(file);
+  async shareFile({uri, fileName}: CachedFile) {
+    const link = document.createElement('a');
+    link.href = uri;
+    link.download = fileName;
+    link.click();
     return 'shared';
   },
   composeMail: async () => 'noMailAccount',
-  printPdf: () => Promise.reject(new Error('Not implemented')),
+  printPdf: ({uri}) =>
+    new Promise(resolve => {
+      const frame = document.createElement('iframe');
+      frame.style.cssText = 'position: fixed; visibility: hidden';
+      frame.src = uri;
+      frame.onload = () => {
+        frame.contentWindow?.addEventListener('afterprint', () =>
+          frame.remove(),
+        );
+        frame.contentWindow?.print();
+        resolve();
+      };
+      document.body.append(frame);
+    }),
 };
 
-export const pdfRenderer: PdfRenderer = {
-  renderPdf: () => Promise.reject(new Error('Not implemented')),
-};
 export const viewCapture: ViewCapture = {
-  captureView: () => Promise.reject(new Error('Not implemented')),
+  // Under react-native-web a View's ref is its DOM element.
+  captureView: async (view, fileName) => ({
+    uri: await toPng(view as unknown as HTMLElement, {
+      backgroundColor: colors.page,
+    }),
+    fileName,
+    mimeType: 'image/png',
+  }),
 };

@@ -16,8 +16,7 @@ import {buildXml} from 'exports/shared/xml';
 import type {AnalyzedSet} from 'stats/analyzeMatch';
 import {getPassRating} from 'stats/countTouches';
 import type {Report} from 'stats/report';
-
-import {convertSecondsToMs, listClips} from './clips';
+import {convertSecondsToMs, listClips} from 'stats/clips';
 
 const NAMESPACE = 'http://www.hudl.com/tagging/1.0';
 const TEAM_KEYS = {us: 1, them: 2};

@@ -8,8 +8,7 @@ import {formatPlayerId} from 'formatting/names';
 import {describeRally} from 'formatting/rallies';
 import {translate} from 'i18n';
 import type {Report} from 'stats/report';
-
-import {listClips, type Clip} from './clips';
+import {listClips, type Clip} from 'stats/clips';
 
 /** 16-bit channels, by serving team. */
 const ROW_COLORS = {

@@ -9,8 +9,7 @@ import {formatScore} from 'formatting/numbers';
 import {describeRally} from 'formatting/rallies';
 import {translate} from 'i18n';
 import type {Report} from 'stats/report';
-
-import {listClips} from './clips';
+import {listClips} from 'stats/clips';
 
 function formatTimestamp(milliseconds: number): string {
   const hours = String(millisecondsToHours(milliseconds)).padStart(2, '0');

@@ -5,6 +5,25 @@ export const exportFiles = {
     'The six opponent players, their receptions, serve types and the grades of unrated touches are filler that the format requires, not observations.',
   phases: {us: 'Serve', them: 'Serve receive'},
   teams: {us: 'Us', them: 'Them'},
+  pdf: {
+    inProgress: 'In progress',
+    credit: 'Recorded with Rallybook',
+    rotations: 'Rotations',
+    ratings: 'Ratings',
+    courtCharts: 'Court charts',
+    opponent: 'Opponent tendencies',
+    noSpots: 'No landing spots were marked.',
+    charts: {
+      us: {
+        serve: 'Our serves (%{total} marked)',
+        attack: 'Our attacks (%{total} marked)',
+      },
+      them: {
+        serve: 'Their serves (%{total} marked)',
+        attack: 'Their attacks (%{total} marked)',
+      },
+    },
+  },
   columns: {
     date: 'Date',
     opponent: 'Opponent',

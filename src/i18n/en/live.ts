@@ -61,6 +61,7 @@ export const live = {
     startSet: 'start of set',
     skipSet: 'unrecorded set',
     startVideoClock: 'video clock start',
+    alignVideo: 'video time codes',
     updateMatch: 'change to the match',
     replaceEvent: 'correction',
     insertEvent: 'insertion in the Rally Log',

@@ -3,6 +3,7 @@ import type {MatchState} from 'types/state';
 import {foldMatch} from 'rules/foldMatch';
 import {findLiveSet} from 'rules/selectors';
 
+import {alignVideo} from './alignVideo';
 import {applyAnnotationAction} from './annotationActions';
 import {applyCourtAction} from './courtActions';
 import {applyLifecycleAction} from './lifecycleActions';
@@ -42,6 +43,8 @@ function updateLog(
     case 'startVideoClock':
     case 'updateMatch':
       return applyLifecycleAction(state, action, environment);
+    case 'alignVideo':
+      return alignVideo(state, action);
     case 'replaceEvent':
     case 'insertEvent':
     case 'deleteEvent':

@@ -66,5 +66,18 @@ export type RepairAction =
   | {type: 'correctSetSetup'; setIndex: number; setup: SetSetup}
   | {type: 'rerotateSet'; setIndex: number};
 
+/** Times the rallies of the match, or of this rally's set, from where one rally starts in the video. */
+export interface AlignVideoAction {
+  type: 'alignVideo';
+  rallyId: string;
+  videoSeconds: number;
+  scope: 'match' | 'set';
+}
+
 export type MatchAction =
-  RallyAction | AnnotationAction | CourtAction | LifecycleAction | RepairAction;
+  | RallyAction
+  | AnnotationAction
+  | CourtAction
+  | LifecycleAction
+  | RepairAction
+  | AlignVideoAction;

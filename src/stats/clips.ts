@@ -1,5 +1,5 @@
-import type {AnalyzedSet} from 'stats/analyzeMatch';
-import type {AnalyzedRally} from 'stats/countRally';
+import type {AnalyzedSet} from './analyzeMatch';
+import type {AnalyzedRally} from './countRally';
 
 /** A rally recorded with a single tap has no duration of its own. */
 const MIN_CLIP_MS = 4000;
@@ -28,4 +28,9 @@ export function listClips(sets: readonly AnalyzedSet[]): Clip[] {
       ];
     })
     .sort((left, right) => left.startMs - right.startMs);
+}
+
+/** The rallies that can be lined up with a video. One inserted afterwards has no time of day. */
+export function listTappedRallies({rallies}: AnalyzedSet): AnalyzedRally[] {
+  return rallies.filter(({entry}) => entry.event.startedAt !== null);
 }

@@ -1,0 +1,84 @@
+import {useMemo, useState, type ReactElement} from 'react';
+
+import {Button} from 'components/Button';
+import {Notice} from 'components/Notice';
+import {Panel} from 'components/Panel';
+import {useMatchState, type OpenMatch} from 'context/match';
+import {translate} from 'i18n';
+import type {ExportSettings} from 'operations/sending/settings';
+import {analyzeMatch} from 'stats/analyzeMatch';
+import {listClips, listTappedRallies} from 'stats/clips';
+import {buildMatchReport} from 'stats/report';
+
+import {ChoiceList} from './ChoiceList';
+import {ExportScreen} from './ExportScreen';
+import {useExportViewModel} from './useExportViewModel';
+import {VideoAlignmentDialog} from './video-alignment';
+
+export function MatchExport({
+  openMatch,
+  settings,
+}: {
+  openMatch: OpenMatch;
+  settings: ExportSettings;
+}): ReactElement {
+  const state = useMatchState(openMatch.recorder);
+  const report = useMemo(
+    () => buildMatchReport(openMatch, analyzeMatch(state)),
+    [openMatch, state],
+  );
+  const viewModel = useExportViewModel(report, settings);
+  const [alignment, setAlignment] = useState<'closed' | 'open' | 'done'>(
+    'closed',
+  );
+  const total = report.totals.rallyCount;
+  const timedCount = listClips(report.sets).length;
+  return (
+    <ExportScreen
+      report={report}
+      viewModel={viewModel}
+      matchId={state.log.match.id}
+      dialog={
+        alignment === 'open' && (
+          <VideoAlignmentDialog
+            report={report}
+            recorder={openMatch.recorder}
+            onAligned={() => setAlignment('done')}
+            onDismiss={() => setAlignment('closed')}
+          />
+        )
+      }
+      videoPanel={
+        <Panel title={translate('sending.groups.video')}>
+          {timedCount === 0 && (
+            <Notice message={translate('sending.untimed.all')} />
+          )}
+          {timedCount > 0 && timedCount < total && (
+            <Notice
+              tone="warning"
+              message={translate('sending.untimed.some', {
+                count: total - timedCount,
+                total,
+              })}
+            />
+          )}
+          <ChoiceList
+            choiceIds={['hudl', 'sportscode', 'webVtt']}
+            viewModel={viewModel}
+            disabled={timedCount === 0}
+          />
+          {report.sets.some(set => listTappedRallies(set).length > 0) && (
+            <Button
+              tone={timedCount === 0 ? 'amber' : 'outline'}
+              label={translate('sending.alignment.title')}
+              onPress={() => setAlignment('open')}
+            />
+          )}
+          {alignment === 'done' && (
+            <Notice message={translate('sending.alignment.done')} />
+          )}
+        </Panel>
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import {DOMParser} from '@xmldom/xmldom';
+
+import {writeReportHtml} from 'exports';
+import {buildSeasonReport} from 'stats/report';
+
+import {
+  buildSimulatedReport,
+  buildSpecialNamesReport,
+  listElements,
+  SPECIAL_NAMES,
+} from '../../support/exports';
+import {
+  buildTestReport,
+  startTestMatch,
+  TEST_ROSTER,
+} from '../../support/matches';
+
+const report = buildSimulatedReport();
+const parseHtml = source =>
+  new DOMParser().parseFromString(writeReportHtml(source), 'text/html');
+const listTexts = (parent, tagName) =>
+  listElements(parent, tagName).map(element => element.textContent);
+
+test("the box score's Total row equals the report", () => {
+  const rows = listElements(listElements(parseHtml(report), 'table')[0], 'tr');
+  const [, ...abbreviations] = listTexts(rows[0], 'th');
+  const values = listTexts(rows.at(-1), 'td').map(Number);
+  const {attack, digs} = report.boxScore.total;
+  expect(
+    Object.fromEntries(
+      abbreviations.map((abbreviation, index) => [abbreviation, values[index]]),
+    ),
+  ).toMatchObject({
+    K: attack.kills,
+    E: attack.errors,
+    TA: attack.attempts,
+    D: digs,
+  });
+});
+
+test.each([
+  ['a match', report],
+  ['a match with no rallies', buildTestReport(startTestMatch())],
+  ['a season', buildSeasonReport(TEST_ROSTER, report.matches)],
+])('%s has every section', (_name, source) => {
+  expect(listTexts(parseHtml(source), 'h2')).toEqual([
+    'Rotations',
+    'Ratings',
+    'Court charts',
+    'Opponent tendencies',
+  ]);
+});
+
+test.each(SPECIAL_NAMES)('the name %s stays text', name => {
+  expect(listTexts(parseHtml(buildSpecialNamesReport()), 'th')).toContainEqual(
+    expect.stringContaining(name),
+  );
+});
