@@ -1,6 +1,5 @@
 import {formatShortDate} from 'formatting/dates';
 import {translate} from 'i18n';
-import {KEY_STATISTIC_IDS} from 'stats/leaders';
 import type {PlayerCounts} from 'stats/playerCounts';
 import type {Appearance} from 'stats/playerSeason';
 import {
@@ -14,7 +13,6 @@ import {
   TOTAL_ROW_KEY,
   type ReportCell,
   type ReportTable,
-  type TableTotal,
 } from './reportTable';
 
 interface AppearanceTableOptions {
@@ -24,7 +22,7 @@ interface AppearanceTableOptions {
   columnIds: readonly PlayerStatisticId[];
 }
 
-function buildPlayerCell(
+export function buildPlayerCell(
   playerId: string,
   counts: PlayerCounts,
   statisticId: PlayerStatisticId,
@@ -36,20 +34,6 @@ function buildPlayerCell(
       ? null
       : {source: 'players', rowKey: playerId, statisticId, matchIds},
   );
-}
-
-/** A player's key statistics, labeled in words because parents and players read them. */
-export function buildSeasonLine(
-  playerId: string,
-  seasonCounts: PlayerCounts,
-): TableTotal[] {
-  return KEY_STATISTIC_IDS.map(statisticId => ({
-    column: {
-      ...describeColumn(statisticId),
-      abbreviation: translate(`seasonReport.statistics.${statisticId}`),
-    },
-    cell: buildPlayerCell(playerId, seasonCounts, statisticId),
-  }));
 }
 
 /** One row for each of a player's matches, and a last row for the season. */

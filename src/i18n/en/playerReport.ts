@@ -1,5 +1,4 @@
 export const playerReport = {
-  basis: '%{matches}, %{sets}',
   matches: {one: '1 match', other: '%{count} matches'},
   sets: {one: '1 set', other: '%{count} sets'},
   scope: 'Whole season, final matches only',
@@ -12,8 +11,7 @@ export const playerReport = {
     statistic: 'Statistic',
     matchSeries: 'Each match',
     averageSeries: 'Season average so far',
-    description:
-      '%{statistic} in each match. The match-by-match table has the same numbers.',
+    description: '%{statistic} by match, oldest first: %{values}',
   },
   spotCoverage: 'Spots marked: %{spotCount} of %{ballCount}',
   table: {

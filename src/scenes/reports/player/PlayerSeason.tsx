@@ -3,21 +3,15 @@ import {View} from 'react-native';
 
 import type {Player} from 'types/player';
 import {EmptyState} from 'components/EmptyState';
-import {JerseyBadge} from 'components/JerseyBadge';
 import {OpenMetricContext} from 'components/MetricButton';
-import {Text} from 'components/Text';
-import {
-  describePositions,
-  formatRosterName,
-  joinDetails,
-} from 'formatting/seasons';
-import {buildSeasonLine} from 'formatting/tables/appearanceTable';
+import {formatRosterName} from 'formatting/seasons';
 import {translate} from 'i18n';
-import {FigureRow} from 'scenes/reports/tabs/parts/figure-row';
+import {PanelRow} from 'scenes/reports/tabs/parts/panel-row';
 import type {AnalyzedMatch} from 'stats/analyzeMatch';
 import type {SeasonRoster} from 'stats/report';
 
 import {MatchTable} from './match-table';
+import {SeasonLine} from './season-line';
 import {SpotPanel} from './SpotPanel';
 import {useStyles} from './styles';
 import {TrendPanel} from './trend';
@@ -48,35 +42,20 @@ export function PlayerSeason({
       />
     );
   }
-  const playingTime = translate('playerReport.basis', {
-    matches: translate('playerReport.matches', {count: appearances.length}),
-    sets: translate('playerReport.sets', {count: seasonCounts.setsPlayed}),
-  });
   const spotPanelProps = {playerId: player.id, spots, onOpenMetric};
   return (
     <OpenMetricContext value={onOpenMetric}>
-      <View style={styles.identity}>
-        <JerseyBadge
-          jersey={player.jersey}
-          isLibero={player.positions.includes('L')}
+      <PanelRow>
+        <SeasonLine
+          player={player}
+          seasonCounts={seasonCounts}
+          matchCount={appearances.length}
         />
-        <View style={styles.identityText}>
-          <Text variant="heading">
-            {joinDetails([describePositions(player), playingTime])}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {translate('playerReport.scope')}
-          </Text>
-        </View>
-      </View>
-      <FigureRow
-        totals={buildSeasonLine(player.id, seasonCounts)}
-        labelField="abbreviation"
-      />
-      <TrendPanel
-        appearances={appearances}
-        initialStatisticId={initialSelection.statisticId}
-      />
+        <TrendPanel
+          appearances={appearances}
+          initialStatisticId={initialSelection.statisticId}
+        />
+      </PanelRow>
       <View style={styles.courts}>
         <SpotPanel
           {...spotPanelProps}

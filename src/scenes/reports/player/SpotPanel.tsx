@@ -31,7 +31,7 @@ export function SpotPanel({
   spots,
   ballCount,
   onOpenMetric,
-}: SpotPanelProps): ReactElement {
+}: SpotPanelProps): ReactElement | null {
   const styles = useStyles();
   const [mode, setMode] = useState<CourtChartMode>('heatMap');
   const filter = useMemo(
@@ -43,6 +43,9 @@ export function SpotPanel({
     [spots, filter],
   );
   const title = translate(`reports.filters.skills.${skill}`);
+  if (ballCount === 0) {
+    return null;
+  }
   if (playerSpots.length === 0) {
     return (
       <Panel title={title} style={styles.courtPanel}>

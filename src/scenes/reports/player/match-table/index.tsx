@@ -25,9 +25,9 @@ export function MatchTable(props: MatchTableProps): ReactElement {
       hint={hasEarlierMatches ? shownCount : undefined}>
       <ChipRow
         label={translate('reports.columnGroups.label')}
-        options={BOX_SCORE_GROUP_IDS.map(value => ({
+        options={[undefined, ...BOX_SCORE_GROUP_IDS].map(value => ({
           value,
-          label: translate(`reports.columnGroups.${value}`),
+          label: translate(`reports.columnGroups.${value ?? 'summary'}`),
         }))}
         value={viewModel.groupId}
         onSelect={viewModel.onSelectGroup}

@@ -2,24 +2,31 @@ import {useMemo, useState} from 'react';
 
 import {buildAppearanceTable} from 'formatting/tables/appearanceTable';
 import type {ReportTable} from 'formatting/tables/reportTable';
-import {BOX_SCORE_GROUPS, type BoxScoreGroupId} from 'stats/boxScoreColumns';
+import {
+  BOX_SCORE_SUMMARY_IDS,
+  BOX_SCORE_GROUPS,
+  type BoxScoreGroupId,
+} from 'stats/boxScoreColumns';
 import type {PlayerCounts} from 'stats/playerCounts';
 import type {Appearance} from 'stats/playerSeason';
+import {useTokens} from 'theme';
 
 export interface MatchTableProps {
   playerId: string;
   /** Oldest first. */
   appearances: readonly Appearance[];
   seasonCounts: PlayerCounts;
+  /** Applies to phones; a tablet has room for the summary. */
   initialGroupId: BoxScoreGroupId;
 }
 
 interface MatchTableViewModel {
   /** Newest match first. */
   table: ReportTable;
-  groupId: BoxScoreGroupId;
+  /** Undefined for the summary. */
+  groupId: BoxScoreGroupId | undefined;
   hasEarlierMatches: boolean;
-  onSelectGroup: (groupId: BoxScoreGroupId) => void;
+  onSelectGroup: (groupId: BoxScoreGroupId | undefined) => void;
   onShowEarlierMatches: () => void;
 }
 
@@ -32,7 +39,10 @@ export function useMatchTableViewModel({
   seasonCounts,
   initialGroupId,
 }: MatchTableProps): MatchTableViewModel {
-  const [groupId, setGroupId] = useState(initialGroupId);
+  const {isTablet} = useTokens();
+  const [groupId, setGroupId] = useState<BoxScoreGroupId | undefined>(
+    isTablet ? undefined : initialGroupId,
+  );
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const table = useMemo(
     () =>
@@ -40,7 +50,7 @@ export function useMatchTableViewModel({
         playerId,
         appearances: appearances.slice(-rowCount).reverse(),
         seasonCounts,
-        columnIds: [...BOX_SCORE_GROUPS[groupId], 'setsPlayed'],
+        columnIds: groupId ? BOX_SCORE_GROUPS[groupId] : BOX_SCORE_SUMMARY_IDS,
       }),
     [playerId, appearances, seasonCounts, groupId, rowCount],
   );

@@ -2,6 +2,7 @@ import {useMemo, useState, type ReactElement} from 'react';
 
 import {Panel} from 'components/Panel';
 import {useServices} from 'context/services';
+import {formatMeasure} from 'formatting/measures';
 import {translate} from 'i18n';
 import {ChipRow} from 'scenes/reports/tabs/parts/chip-row';
 import {KEY_STATISTIC_IDS, type KeyStatisticId} from 'stats/leaders';
@@ -22,14 +23,14 @@ export function TrendPanel({
   const {ChartView} = useServices();
   const {isTablet} = useTokens();
   const [statisticId, setStatisticId] = useState(initialStatisticId);
-  const option = useMemo(
-    () => buildTrendChartOption(buildTrend(appearances, statisticId)),
+  const trend = useMemo(
+    () => buildTrend(appearances, statisticId),
     [appearances, statisticId],
   );
+  const option = useMemo(() => buildTrendChartOption(trend), [trend]);
+  const statistic = translate(`statistics.${statisticId}.name`);
   return (
-    <Panel
-      title={translate('playerReport.trend.title')}
-      hint={translate(`statistics.${statisticId}.name`)}>
+    <Panel title={translate('playerReport.trend.title')} hint={statistic}>
       <ChipRow
         label={translate('playerReport.trend.statistic')}
         options={KEY_STATISTIC_IDS.map(value => ({
@@ -43,7 +44,8 @@ export function TrendPanel({
         option={option}
         height={isTablet ? 280 : 220}
         accessibilityLabel={translate('playerReport.trend.description', {
-          statistic: translate(`statistics.${statisticId}.name`),
+          statistic,
+          values: trend.map(({measure}) => formatMeasure(measure)).join(', '),
         })}
       />
     </Panel>

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
+import {HorizontalScroller} from 'components/HorizontalScroller';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {formatMeasure} from 'formatting/measures';
@@ -63,13 +64,10 @@ export const Leaders = memo(function LeadersView({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.row}>
+    <HorizontalScroller contentStyle={styles.row}>
       {listLeaders(report).map(leader => (
         <LeaderTile key={leader.statisticId} leader={leader} />
       ))}
-    </ScrollView>
+    </HorizontalScroller>
   );
 });

@@ -77,7 +77,7 @@ export function SeasonSummary({
               tone="outline"
               label={formatPlayer(player)}
               onPress={() => viewModel.onOpenPlayer(player.id)}
-              style={styles.button}
+              style={styles.playerButton}
             />
           ))}
         </View>

@@ -21,5 +21,10 @@ export const useStyles = createStylesHook(({isWide, panelPadding}) => ({
   },
   recordDetails: {flex: 1},
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md},
+  button: {flexGrow: 1, paddingHorizontal: spacing.md},
+  playerButton: {
+    minWidth: isWide ? '15%' : '31.5%',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+  },
 }));
