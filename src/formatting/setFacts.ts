@@ -152,7 +152,11 @@ export function describeReception(
   if (target === null) {
     return {
       label,
-      headline: translate('timeout.tooEarly'),
+      headline: translate(
+        receptionCount < MIN_PATTERN_SAMPLE_SIZE
+          ? 'timeout.tooEarly'
+          : 'timeout.reception.spreadOut',
+      ),
       details: listPlayerLines(passers, playersById),
       figure: {
         value: String(receptionCount),
@@ -243,7 +247,11 @@ export function describeOpponentKills(facts: OpponentKillFacts): FactText {
           kills: formatCause('kill', killCount),
           markedCount,
         })
-      : translate('timeout.kills.inZone', {...topZone, markedCount}),
+      : translate('timeout.kills.inZone', {
+          zone: topZone.zone,
+          killCount: topZone.value,
+          markedCount,
+        }),
   ];
   if (topHitter !== null) {
     details.push(

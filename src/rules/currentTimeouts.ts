@@ -1,6 +1,8 @@
 import {TEAMS, type Team} from 'types/rally';
 import type {SetState} from 'types/state';
 
+import {hasSameScore} from './sameScore';
+
 /** The teams that have been charged a timeout at the set's current score. */
 export function listTeamsInTimeout({entries, current}: SetState): Team[] {
   return TEAMS.filter(team =>
@@ -8,8 +10,7 @@ export function listTeamsInTimeout({entries, current}: SetState): Team[] {
       ({event, after}) =>
         event.type === 'timeout' &&
         event.team === team &&
-        after.usScore === current.usScore &&
-        after.themScore === current.themScore,
+        hasSameScore(after, current),
     ),
   );
 }

@@ -1,6 +1,7 @@
 import type {TeamCounts} from 'types/match';
 import type {Team} from 'types/rally';
 import type {SetSnapshot} from 'types/state';
+import {hasSameScore} from 'rules/sameScore';
 
 import type {AnalyzedSet} from './analyzeMatch';
 import {
@@ -54,12 +55,18 @@ function summarizePoints(
   };
 }
 
-/** The current run of a live set or the longest run of a finished one. Null before the first point. */
+/**
+ * The current run of a live set or the longest run of a finished one. Null before
+ * the first point, and in a live set straight after a score adjustment.
+ */
 export function findMomentum(set: AnalyzedSet): Momentum | null {
   const points = listScoredPoints(set);
+  const lastPoint = points.at(-1);
   const streaks = splitIntoRuns(points);
   if (set.state.status === 'final') {
     streaks.sort((left, right) => left.length - right.length);
+  } else if (lastPoint && !hasSameScore(lastPoint.after, set.state.current)) {
+    return null;
   }
   const streak = streaks.at(-1) ?? [];
   if (streak.length >= MIN_RUN_LENGTH) {

@@ -32,8 +32,8 @@ export interface ReceptionFacts {
 export interface OpponentKillFacts {
   killCount: number;
   spots: SpotRecord[];
-  /** Null when the sample is too small or no single zone leads. */
-  topZone: {zone: Zone; killCount: number} | null;
+  /** `value` is the number of kills in `zone`. */
+  topZone: {zone: Zone; value: number} | null;
   /** Its `playerId` is the tagged jersey number. */
   topHitter: RankedPlayer | null;
 }
@@ -56,6 +56,18 @@ function rankPlayers(
     .sort((left, right) => right.value - left.value);
 }
 
+/** Null when `sampleSize` is too small to show a pattern, or the first rank is tied. */
+function findSoleLeader<Item extends {value: number}>(
+  [first, second]: readonly Item[],
+  sampleSize: number,
+): Item | null {
+  return sampleSize >= MIN_PATTERN_SAMPLE_SIZE &&
+    first &&
+    first.value !== second?.value
+    ? first
+    : null;
+}
+
 function countFullyRecordedReceptions({passRatings}: PlayerCounts): number {
   const unratedCount = passRatings.inPlay - passRatings.ratedInPlay;
   return countRatedBalls(passRatings) + unratedCount;
@@ -67,8 +79,7 @@ function buildReceptionFacts({players, points}: Totals): ReceptionFacts {
   return {
     passers,
     receptionCount,
-    target:
-      receptionCount >= MIN_PATTERN_SAMPLE_SIZE ? (passers[0] ?? null) : null,
+    target: findSoleLeader(passers, receptionCount),
     aceCount: points.them.ace,
     acedPlayers: rankPlayers(players, counts => counts.receptionErrors),
   };
@@ -77,14 +88,11 @@ function buildReceptionFacts({players, points}: Totals): ReceptionFacts {
 function findTopZone(
   spots: readonly SpotRecord[],
 ): OpponentKillFacts['topZone'] {
-  if (spots.length < MIN_PATTERN_SAMPLE_SIZE) {
-    return null;
-  }
   const countsByZone = countSpotsByZone(spots);
-  const [first, second] = ZONE_GRID.flat()
-    .map(zone => ({zone, killCount: countsByZone.get(zone) ?? 0}))
-    .sort((left, right) => right.killCount - left.killCount);
-  return first && second && first.killCount > second.killCount ? first : null;
+  const zones = ZONE_GRID.flat()
+    .map(zone => ({zone, value: countsByZone.get(zone) ?? 0}))
+    .sort((left, right) => right.value - left.value);
+  return findSoleLeader(zones, spots.length);
 }
 
 function buildOpponentKillFacts(totals: Totals): OpponentKillFacts {

@@ -46,7 +46,7 @@ export const timeout = {
   tooEarly: 'Too few to tell',
   momentum: {
     emptyLabel: 'Current run',
-    empty: 'No points recorded yet',
+    empty: 'No run to show',
     since: 'Since %{score}',
     longestRun: 'Longest run, from %{score}',
     run: {us: 'Our run', them: 'Their run'},
@@ -75,7 +75,8 @@ export const timeout = {
   reception: {
     label: 'Their serves go to',
     acesLabel: 'Their serves',
-    empty: 'No passes recorded',
+    empty: 'No pass data',
+    spreadOut: 'No one player',
     share: 'of %{total} passes',
     passes: {one: 'pass', other: 'passes'},
     average: 'Passing %{average} on %{ratedCount} rated',
@@ -90,17 +91,17 @@ export const timeout = {
   },
   scoring: {
     label: 'Scoring for us',
-    empty: 'No scorer yet',
+    empty: 'No scorer',
     points: {one: 'point', other: 'points'},
     kills: {one: '%{kills} on 1 swing', other: '%{kills} on %{count} swings'},
   },
   kills: {
     label: 'Their kills land',
-    empty: 'No kills yet',
-    unmarked: 'No spots marked',
+    empty: 'No kills',
+    unmarked: 'None marked',
     spreadOut: 'In no one zone',
     inZone: 'Zone %{zone}: %{killCount} of %{markedCount} marked kills',
-    marked: '%{kills}, %{markedCount} marked on the court',
+    marked: '%{kills}, %{markedCount} marked',
     topHitter: 'Their #%{number} has %{kills}',
     zones: {
       1: 'Deep right',

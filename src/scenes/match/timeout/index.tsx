@@ -25,8 +25,8 @@ import {
   type TimeoutViewModel,
 } from './useTimeoutViewModel';
 
-/** The card's type is already large, and it has to fit the screen. */
-const MAX_FONT_SCALE = 1.15;
+/** The card already sizes its type to fill the window, so system scaling would make it scroll. */
+const MAX_FONT_SCALE = 1;
 
 function renderDialog(viewModel: TimeoutViewModel): ReactElement | null {
   const {extraTimeout, isExitPending, onConfirmCharge, onDismissDialog} =

@@ -17,6 +17,11 @@ interface FactTileProps {
   styles: FactCardStyles;
 }
 
+/** A no-break space keeps "2 aces" on one line. */
+function bindCountsToNouns(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 export function FactTile({
   fact: {label, headline, details, figure},
   picture,
@@ -56,7 +61,7 @@ export function FactTile({
         </Text>
         {mainDetail ? (
           <Text variant="bodyStrong" style={styles.detailText}>
-            {mainDetail}
+            {bindCountsToNouns(mainDetail)}
           </Text>
         ) : null}
         {secondaryDetail ? (

@@ -1,12 +1,10 @@
 import {useMemo} from 'react';
-import {
-  useWindowDimensions,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import type {TextStyle, ViewStyle} from 'react-native';
 
 import {colors} from 'configuration/colors';
-import {radii, spacing, useTokens, type Tokens} from 'theme';
+import {radii, spacing} from 'theme';
+
+import {useCardLayout, type CardLayout} from './useCardLayout';
 
 type LayoutPart = 'card' | 'tiles' | 'tilePair' | 'tile' | 'figure' | 'words';
 type CourtPart = 'court' | 'zoneRow' | 'frontZoneRow' | 'zone' | 'heat';
@@ -23,37 +21,6 @@ export const RUN_TONES = {
   us: {borderColor: colors.greenOutline},
   them: {borderColor: colors.accentBright, backgroundColor: colors.accentTint},
 } as const;
-
-interface CardLayout {
-  /** Multiplies every size. At 1 the card fits a 360×640 window. */
-  scale: number;
-  hasTwoColumns: boolean;
-  hasSideStrip: boolean;
-}
-
-const INLINE_LAYOUT: CardLayout = {
-  scale: 1,
-  hasTwoColumns: false,
-  hasSideStrip: false,
-};
-const MIN_SCALE = 0.9;
-
-function getFullScreenLayout(
-  width: number,
-  height: number,
-  {isLandscape, isTablet}: Tokens,
-): CardLayout {
-  // A phone in landscape has width to spare and no height.
-  const hasSideStrip = isLandscape && !isTablet;
-  const scale = isLandscape
-    ? Math.min(width / (hasSideStrip ? 844 : 720), height / 390)
-    : Math.min(width / 360, height / 640);
-  return {
-    scale: Math.max(MIN_SCALE, scale),
-    hasTwoColumns: isLandscape,
-    hasSideStrip,
-  };
-}
 
 function buildStyles({
   scale,
@@ -144,15 +111,9 @@ function buildStyles({
 }
 
 export function useFactCardStyles(isFullScreen: boolean): FactCardStyles {
-  const tokens = useTokens();
-  const {width, height} = useWindowDimensions();
+  const {scale, hasTwoColumns, hasSideStrip} = useCardLayout(isFullScreen);
   return useMemo(
-    () =>
-      buildStyles(
-        isFullScreen
-          ? getFullScreenLayout(width, height, tokens)
-          : INLINE_LAYOUT,
-      ),
-    [isFullScreen, width, height, tokens],
+    () => buildStyles({scale, hasTwoColumns, hasSideStrip}),
+    [scale, hasTwoColumns, hasSideStrip],
   );
 }
