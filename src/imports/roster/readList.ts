@@ -9,6 +9,10 @@ import type {RosterRow} from './types';
 const NAME_LIKE_POSITION_PATTERN = /^([A-Z]\.|Oh),?$/;
 /** Numbers, dates, heights, e-mail addresses, remarks in parentheses and bare punctuation. */
 const NON_NAME_PATTERN = /[\d@]|^\(|^[-–—•*·:,/#]+$/;
+/** "No." before a number. */
+const NUMBER_PREFIX_PATTERN = /\bno\. ?(?=\d)/i;
+/** A leading number that punctuation joins to the name, as in "12-Ana". */
+const JOINED_NUMBER_PATTERN = /^(#?\d+)[-–.:)](?=[^\d\s])/;
 
 function isPositionText(text: string): boolean {
   const {positions, unknownPositions} = parsePositions(text);
@@ -28,6 +32,16 @@ function isNameWord(word: string | undefined): boolean {
   );
 }
 
+function splitCell(cell: string): string[] {
+  if (isPositionText(cell)) {
+    return [cell];
+  }
+  return cell
+    .replace(NUMBER_PREFIX_PATTERN, '#')
+    .replace(JOINED_NUMBER_PATTERN, '$1 ')
+    .split(' ');
+}
+
 /** The words of each cell. A comma separates cells only where it isolates a number, unlike in "3 Brandt, Maya". */
 function splitLine(line: string): string[][] {
   const delimiter =
@@ -40,7 +54,7 @@ function splitLine(line: string): string[][] {
     delimiter !== ',' || cells.some(cell => parseJersey(cell) !== null);
   return (isDelimited ? cells : [normalizeCell(line)])
     .filter(cell => cell !== '')
-    .map(cell => (isPositionText(cell) ? [cell] : cell.split(' ')));
+    .map(splitCell);
 }
 
 /** Splits a cell into its first run of name words and the other words. */
@@ -52,10 +66,9 @@ function extractName(words: readonly string[]): {
   if (startIndex < 0) {
     return {nameWords: [], otherWords: [...words]};
   }
-  const hasMiddleInitial =
-    /^[A-Z]$/.test(words[startIndex + 1] ?? '') &&
-    isNameWord(words[startIndex + 2]);
-  let endIndex = startIndex + (hasMiddleInitial ? 2 : 1);
+  // In "Emma S" and "Emma S Reed" the letter is an initial, not a position.
+  const hasInitial = /^[A-Z]$/.test(words[startIndex + 1] ?? '');
+  let endIndex = startIndex + (hasInitial ? 2 : 1);
   while (isNameWord(words[endIndex])) {
     endIndex += 1;
   }

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {Page} from 'components/Screen/Page';
-import {BackupReminder} from 'scenes/backup/reminder';
 import {QueryContent} from 'scenes/shared/QueryContent';
 import {useTokens} from 'theme';
 
@@ -37,7 +36,6 @@ export function HomeScene(): ReactElement {
                     onOpenSeason={viewModel.onOpenSeason}
                     onCreateSeason={viewModel.onCreateSeason}
                   />
-                  <BackupReminder />
                 </>
               )}
             </QueryContent>

@@ -10,6 +10,7 @@ import {colors} from 'configuration/colors';
 import {describeSeason, joinDetails} from 'formatting/seasons';
 import {translate} from 'i18n';
 import type {SeasonListItem} from 'repositories';
+import {BackupReminder} from 'scenes/backup/reminder';
 
 import {GlowButton} from './glow-button';
 import {useStyles} from './styles';
@@ -80,6 +81,7 @@ export function SeasonList({
         </View>
         <ChevronRight size={GLOW_ICON_SIZE} color={colors.gold} aria-hidden />
       </GlowButton>
+      <BackupReminder />
       {olderSeasons.map(season => (
         <ListRow
           key={season.id}

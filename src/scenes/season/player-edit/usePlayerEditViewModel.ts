@@ -84,6 +84,15 @@ export function usePlayerEditViewModel(
     form.reset(NEW_PLAYER_VALUES, {keepFieldsRef: true});
     form.setFocus('jersey');
   };
+  const createSubmitHandler = (
+    onSaved: (values: PlayerFormValues) => void,
+  ): (() => void) =>
+    form.handleSubmit(values => {
+      // The return key can submit while the buttons are disabled.
+      if (!saveMutation.isPending) {
+        saveMutation.mutate(values, {onSuccess: () => onSaved(values)});
+      }
+    });
 
   return {
     player,
@@ -96,12 +105,8 @@ export function usePlayerEditViewModel(
       : deletion.failureMessage,
     deletion,
     discardDialog: discardGuard.dialog,
-    onSave: form.handleSubmit(values =>
-      saveMutation.mutate(values, {onSuccess: closeScene}),
-    ),
-    onSaveAndAddAnother: form.handleSubmit(values =>
-      saveMutation.mutate(values, {onSuccess: () => startNextPlayer(values)}),
-    ),
+    onSave: createSubmitHandler(closeScene),
+    onSaveAndAddAnother: createSubmitHandler(startNextPlayer),
     onBack: navigation.goBack,
   };
 }
