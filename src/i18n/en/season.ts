@@ -13,8 +13,6 @@ export const season = {
   match: {
     live: 'Live',
     setup: 'Setup',
-    scrimmage: 'Scrimmage',
-    venues: {home: 'Home', away: 'Away', neutral: 'Neutral'},
     settings: 'Settings for %{opponent}, %{date}',
   },
   form: {

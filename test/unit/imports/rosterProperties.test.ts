@@ -8,10 +8,11 @@ import {readRosterText} from 'imports/roster/readRoster';
 import {readPlayers} from '../../support/rosterText';
 
 const RUN_OPTIONS = {seed: 20260901, numRuns: 300};
+// Each has several words, because a letter typed after a one-word name is read as an initial.
 const TYPED_NAMES = [
   'Ana Ortiz',
   "Zoë O'Neil, Jr.",
-  '田中',
+  '田中 美咲',
   'Mary Jo van der Berg',
   'Lund, Ines',
 ];

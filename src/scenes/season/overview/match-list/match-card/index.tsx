@@ -56,7 +56,7 @@ export const MatchCard = memo(function MatchCardView({
   const date = formatMatchDate(match.date);
   const tags = joinDetails([
     match.tournament,
-    match.scrimmage ? translate('season.match.scrimmage') : '',
+    match.scrimmage ? translate('matchSetup.details.scrimmage') : '',
   ]);
   return (
     <View style={styles.container}>
@@ -77,7 +77,7 @@ export const MatchCard = memo(function MatchCardView({
             <Text variant="caption" tone="muted">
               {joinDetails([
                 date,
-                translate(`season.match.venues.${match.venue}`),
+                translate(`matchSetup.details.venues.${match.venue}`),
               ])}
             </Text>
             {tags ? (
