@@ -3,6 +3,7 @@ import {translate} from 'i18n';
 import type {AnalyzedRally} from 'stats/countRally';
 
 import {formatElapsedTime} from './dates';
+import {joinDetails} from './seasons';
 import {formatTouch} from './touches';
 
 /** "#5 served · Rot 3". */
@@ -24,18 +25,16 @@ export function formatRallyFacts(
   playersById: PlayersById,
 ): string {
   const {event, after} = rally.entry;
-  return [
+  return joinDetails([
     translate('rallyLog.row.number', {number: after.rallySeq}),
     formatRallyServe(rally, playersById),
-    ...(event.videoSeconds === null
-      ? []
-      : [formatElapsedTime(event.videoSeconds)]),
-  ].join(' · ');
+    event.videoSeconds === null ? '' : formatElapsedTime(event.videoSeconds),
+  ]);
 }
 
 /** The recorded touches in order. Empty for a rally that has only an outcome. */
 export function formatTouchTrail(
-  {analysis}: Pick<AnalyzedRally, 'analysis'>,
+  {analysis}: AnalyzedRally,
   playersById: PlayersById,
 ): string {
   return analysis.touches

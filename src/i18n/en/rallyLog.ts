@@ -190,8 +190,6 @@ export const rallyLog = {
     padHint: 'Tap each touch in order.',
     takeBack: 'Take back',
     done: 'Done',
-    theirBlock: 'Their block',
-    freeBall: 'Free ball',
     touchName: '%{player} %{kind}',
     insertBefore: 'Insert before %{touch}',
     remove: 'Remove %{touch}',

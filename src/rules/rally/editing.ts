@@ -1,7 +1,8 @@
 import type {RallyAnalysis} from 'types/analysis';
 import {IMPLIED_SERVER_ID, type Rally, type TouchKind} from 'types/rally';
-import {setRallyOutcome} from 'rules/outcomes';
+import {changeRallyServe} from 'rules/repair';
 
+import {annotateTouch} from './annotations';
 import {createTouch} from './touches';
 
 /** The index in `Rally.touches` that the classified touch at `targetIndex` has, or gets once it is stored. */
@@ -34,16 +35,20 @@ export function removeTouch(rally: Rally, touchIndex: number): Rally {
   };
 }
 
-/** Keeps the outcome, so the point of an ace or a serve error follows `servingTeam`. */
+/** A tapped server stays the server in another rotation, where the tap would otherwise be read as a dig. */
 export function setRallyServe(
   rally: Rally,
-  {servingTeam, rotation}: Pick<Rally, 'servingTeam' | 'rotation'>,
+  analysis: RallyAnalysis,
+  serve: Pick<Rally, 'servingTeam' | 'rotation'>,
 ): Rally {
-  const touches = rally.touches.filter(
-    ({playerId}) => servingTeam === 'us' || playerId !== IMPLIED_SERVER_ID,
-  );
-  return setRallyOutcome(
-    {...rally, servingTeam, rotation, touches},
-    rally.outcome,
-  );
+  const [serveTouch] = analysis.touches;
+  const movesTappedServer =
+    rally.servingTeam === 'us' &&
+    serve.rotation !== rally.rotation &&
+    serveTouch?.touchIndex === 0 &&
+    rally.touches[0]?.playerId !== IMPLIED_SERVER_ID;
+  const pinnedRally = movesTappedServer
+    ? annotateTouch(rally, analysis, 0, {override: 'serve'})
+    : null;
+  return changeRallyServe(pinnedRally ?? rally, serve);
 }

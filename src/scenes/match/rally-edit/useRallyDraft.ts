@@ -72,7 +72,7 @@ export function useRallyDraft(
         setRally(current => removeTouch(current, touchIndex)),
       setOutcome: outcome =>
         setRally(current => setRallyOutcome(current, outcome)),
-      setServe: serve => setRally(current => setRallyServe(current, serve)),
+      setServe: serve => setRally(setRallyServe(rally, analysis, serve)),
       setEndingOnly: endingOnly =>
         setRally(current => ({...current, endingOnly})),
     };

@@ -18,9 +18,9 @@ const MAX_FONT_SCALE = 1.15;
 
 const OPPONENT_PADS: {labelKey: TranslationKey; override: TouchKind | null}[] =
   [
-    {labelKey: 'rallyLog.editor.theirBlock', override: 'block'},
+    {labelKey: 'live.court.theirBlock', override: 'block'},
     {labelKey: 'volleyball.opponent', override: null},
-    {labelKey: 'rallyLog.editor.freeBall', override: 'freeball'},
+    {labelKey: 'live.court.freeBall', override: 'freeball'},
   ];
 
 interface TouchPadProps {
