@@ -168,7 +168,7 @@ describe('after the match point is deleted', () => {
   });
 
   test('the match can be resumed on Live', async () => {
-    await pressButtons('Resume match', 'Serve Error');
+    await pressButtons('Resume match', 'Opponent', 'Opponent Point');
     expect(await loadState()).toMatchObject({
       status: 'live',
       sets: [{}, {current: {usScore: 24, themScore: 1}}],
