@@ -117,16 +117,16 @@ export const rallyLog = {
     heading: 'Set %{number}: %{flag}',
     flags: {
       serveOrder: 'Serve is out of order',
-      afterSetEnd: 'Played after the set was won',
+      afterSetEnd: 'Played after the set ended',
       playerNotOnCourt: 'A player was not on court',
       invalidSubstitution: 'Substitution does not fit',
       setUnfinished: 'No winner',
-      afterMatchEnd: 'Played after the match was won',
+      afterMatchEnd: 'Played after the match ended',
     },
     summaries: {
       serveOrder:
         '%{entry} was played on %{recordedServe}, but the points before it lead to %{expectedServe}.',
-      afterSetEnd: '%{entry} comes after the set was already won %{score}.',
+      afterSetEnd: '%{entry} comes after the set already ended %{score}.',
       playerNotOnCourt:
         '%{entry} has a touch by a player who was not on court then.',
       invalidSubstitution:

@@ -1,9 +1,15 @@
 import {colors} from 'configuration/colors';
 import {createStylesHook, radii, spacing} from 'theme';
 
-export const useStyles = createStylesHook(({isWide, sectionGap}) => ({
-  columns: {flexDirection: isWide ? 'row' : 'column', gap: sectionGap},
-  column: {flex: isWide ? 1 : undefined, gap: sectionGap},
+export const useStyles = createStylesHook(({isTablet, isWide, sectionGap}) => ({
+  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: sectionGap},
+  // The basis is the width at which the outcome labels fit; narrower windows get one column.
+  column: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isTablet ? 440 : 330,
+    gap: sectionGap,
+  },
   saveBar: {
     flexDirection: 'row',
     alignItems: 'center',
