@@ -7,7 +7,7 @@ export const reports = {
     export: 'Export',
     scope: 'Whole match or one set',
     wholeMatch: 'Whole match, %{result}',
-    inProgress: 'In play',
+    inProgress: 'Sets',
   },
   tabs: {
     boxScore: 'Box score',

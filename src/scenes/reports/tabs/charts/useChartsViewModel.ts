@@ -11,6 +11,7 @@ import {filterSpots, type SpotFilter} from 'stats/spots';
 export interface ChartsViewModel extends MetricDescription {
   filter: SpotFilter;
   mode: CourtChartMode;
+  hasSpots: boolean;
   /** The players who have a spot for the selected skill, and the selected player. */
   playerOptions: ChoiceOption<string>[];
   onChangeFilter: (changes: Partial<SpotFilter>) => void;
@@ -36,6 +37,7 @@ export function useChartsViewModel(report: Report): ChartsViewModel {
     ...describeMetric({source: 'spots', filter}, playersById),
     filter,
     mode,
+    hasSpots: skillSpots.length > 0,
     playerOptions: listPlayerCounts(report, 'players')
       .filter(({key}) => playerKeys.has(key) || key === filter.playerKey)
       .map(({key, label}) => ({value: key, label})),

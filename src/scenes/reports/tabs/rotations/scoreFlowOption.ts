@@ -12,6 +12,10 @@ const SET_TITLE_HEIGHT = 48;
 const PLOT_HEIGHT = 92;
 const SET_HEIGHT = SET_TITLE_HEIGHT + PLOT_HEIGHT + 8;
 
+/** Lower limits of the axes, so that a set's first points are not drawn as large swings. */
+const MIN_AXIS_LEAD = 4;
+const MIN_AXIS_POINT_COUNT = 25;
+
 const TEAM_COLORS = {us: colors.green, them: colors.accentBright};
 const TIMEOUT_MARKERS = {
   us: {symbol: 'circle', symbolSize: 11, color: colors.amberOutline},
@@ -73,8 +77,14 @@ export function buildScoreFlowOption(
   flows: readonly ScoreFlow[],
 ): EChartsOption {
   const points = flows.flatMap(flow => flow.points);
-  const maxLead = Math.max(...points.map(({lead}) => Math.abs(lead)));
-  const maxPointCount = Math.max(...points.map(({pointCount}) => pointCount));
+  const maxLead = Math.max(
+    MIN_AXIS_LEAD,
+    ...points.map(({lead}) => Math.abs(lead)),
+  );
+  const maxPointCount = Math.max(
+    MIN_AXIS_POINT_COUNT,
+    ...points.map(({pointCount}) => pointCount),
+  );
   return {
     legend: {
       top: 0,
