@@ -72,6 +72,18 @@ test('acceptance 12: a 16th substitution is refused with a message', async ({
   await expect(getPlayerButton(page, 8)).toBeVisible();
 });
 
+test('a refused pair goes through after its rule is changed', async ({
+  page,
+}) => {
+  await makeSubstitutions(page, 15);
+  await pressButtons(page, 'Sub', STARTER_IN, 'Change the rule');
+
+  await page.getByRole('textbox', {name: 'Substitutions per set'}).fill('18');
+  await pressButtons(page, 'Save', 'Put 12 in for 8');
+
+  await expectStatus(page, '12 Ortiz on for 8 Whitfield');
+});
+
 test('an injury substitution passes the limit', async ({page}) => {
   await makeSubstitutions(page, 15);
 

@@ -32,7 +32,7 @@ export const useStyles = createStylesHook(
       pointButtons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
       pointButton: {
         flexGrow: 1,
-        flexBasis: isLandscape && !isTablet ? '18%' : '45%',
+        flexBasis: '45%',
         paddingHorizontal: spacing.xs,
       },
     };
