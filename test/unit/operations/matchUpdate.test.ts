@@ -22,7 +22,7 @@ const changeRegularSet = scoring => ({
 });
 
 /** Plays one set for each [us, them] score. */
-function playSets(scores, match = {}) {
+function playSetsToScores(scores, match = {}) {
   const recorder = startTestMatch({match});
   scores.forEach((score, setIndex) =>
     playToScore(setIndex === 0 ? recorder : startNextSet(recorder), ...score),
@@ -53,7 +53,7 @@ const listResults = recorder =>
 test('a change of details has no effect to announce', () => {
   expect(
     updateMatch(
-      playSets([
+      playSetsToScores([
         [25, 20],
         [3, 2],
       ]),
@@ -63,7 +63,7 @@ test('a change of details has no effect to announce', () => {
 });
 
 test('a lower target announces the end of the set and of the match', () => {
-  const recorder = playSets([
+  const recorder = playSetsToScores([
     [25, 23],
     [21, 15],
   ]);
@@ -74,25 +74,25 @@ test('a lower target announces the end of the set and of the match', () => {
 });
 
 test('a set that a new target ends has its open rally voided', () => {
-  const recorder = playEvents(playSets([[21, 15]]), 'opp 3');
+  const recorder = playEvents(playSetsToScores([[21, 15]]), 'opp 3');
   updateMatch(recorder, changeRegularSet({target: 21}));
   expect(getLastSet(recorder).log.events.at(-1).outcome).toBe('replay');
 });
 
 test('a lower target announces the points that now follow a set’s end', () => {
   expect(
-    updateMatch(playSets([[25, 10]]), changeRegularSet({target: 21})),
+    updateMatch(playSetsToScores([[25, 10]]), changeRegularSet({target: 21})),
   ).toEqual([{type: 'afterSetEnd', count: 4}]);
 });
 
 test('a higher target announces that a finished set is kept', () => {
   expect(
-    updateMatch(playSets([[25, 20]]), changeRegularSet({target: 30})),
+    updateMatch(playSetsToScores([[25, 20]]), changeRegularSet({target: 30})),
   ).toEqual([{type: 'setKept', setIndex: 0, score: {us: 25, them: 20}}]);
 });
 
 test('a new starting score rescores only the set in play', () => {
-  const recorder = playSets([
+  const recorder = playSetsToScores([
     [25, 20],
     [3, 2],
   ]);
@@ -106,7 +106,7 @@ test('a new starting score rescores only the set in play', () => {
 test('more sets announce that a finished match reopens', () => {
   expect(
     updateMatch(
-      playSets([
+      playSetsToScores([
         [25, 20],
         [25, 20],
       ]),
@@ -116,7 +116,7 @@ test('more sets announce that a finished match reopens', () => {
 });
 
 test('fewer sets announce a set that now follows the match’s end', () => {
-  const recorder = playSets(
+  const recorder = playSetsToScores(
     [
       [25, 20],
       [25, 20],
@@ -130,7 +130,7 @@ test('fewer sets announce a set that now follows the match’s end', () => {
 });
 
 test('one undo takes back the change and the events that pin sets', () => {
-  const recorder = playSets([
+  const recorder = playSetsToScores([
     [25, 20],
     [3, 2],
   ]);
@@ -144,7 +144,7 @@ describe('with finished sets included', () => {
   const options = {includesFinishedSets: true};
 
   test('a higher target reopens only the last set', () => {
-    const recorder = playSets([
+    const recorder = playSetsToScores([
       [25, 20],
       [20, 25],
     ]);
@@ -156,7 +156,7 @@ describe('with finished sets included', () => {
   });
 
   test('best of 5 reopens a third set that ended at 15', () => {
-    const recorder = playSets([
+    const recorder = playSetsToScores([
       [25, 20],
       [20, 25],
       [15, 10],
@@ -168,7 +168,7 @@ describe('with finished sets included', () => {
   });
 
   test('a new starting score rescores a set that was ended by hand', () => {
-    const recorder = playSets([[21, 16]]);
+    const recorder = playSetsToScores([[21, 16]]);
     recorder.dispatch({type: 'endSet', winner: 'us'});
     updateMatch(recorder, changeRegularSet({startingScore: 4}), options);
     expect(listResults(recorder)).toEqual([[25, 20, 'us']]);
@@ -191,7 +191,7 @@ test('no sequence of formats changes a finished set by default', () => {
   });
   fc.assert(
     fc.property(fc.array(changes, {minLength: 1, maxLength: 3}), changeList => {
-      const recorder = playSets([
+      const recorder = playSetsToScores([
         [25, 20],
         [24, 26],
         [15, 10],

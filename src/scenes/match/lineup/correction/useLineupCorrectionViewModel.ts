@@ -7,6 +7,7 @@ import type {SetLog} from 'types/set';
 import type {Conflict} from 'types/state';
 import {useMatchState, type OpenMatch} from 'context/match';
 import type {MatchAction} from 'operations/actions/types';
+import {listCorrectionActions} from 'operations/lineupCorrection';
 import {getRepairEffects} from 'rules/repairEffects';
 import {extractSetSetup} from 'rules/setSetup';
 import {useActionSubmission} from 'scenes/match/form-screen/useActionSubmission';
@@ -46,21 +47,17 @@ export function useLineupCorrectionViewModel(
     editor.isDirty,
   );
   const [conflicts, setConflicts] = useState<Conflict[]>([]);
-  const correction: MatchAction | null = editor.setup && {
-    type: 'correctSetSetup',
-    setIndex: set.index,
-    setup: editor.setup,
-  };
+  const actions = editor.setup && listCorrectionActions(set, editor.setup);
 
   const saveCorrection = (...followingActions: MatchAction[]): void => {
     setConflicts([]);
-    if (correction !== null) {
-      submitActions(correction, ...followingActions);
+    if (actions !== null) {
+      submitActions(...actions, ...followingActions);
     }
   };
 
   const saveUnlessConflicting = (): void => {
-    const preview = correction ? recorder.preview(correction) : state;
+    const preview = actions ? recorder.preview(...actions) : state;
     const newConflicts =
       typeof preview === 'string'
         ? []
