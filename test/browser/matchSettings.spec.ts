@@ -98,3 +98,12 @@ test('deleting a match from Live asks first and returns to the season', async ({
   await expect(getVisibleText(page, 'No matches yet')).toBeVisible();
   await expect(page.getByTestId('score-us')).toHaveCount(0);
 });
+
+test('Back up match leads to this match’s backup', async ({page}) => {
+  await openLiveMatch(page);
+  await chooseFromMore(page, 'Match settings');
+  await pressButtons(page, 'Back up match');
+  await expect(
+    page.getByRole('button', {name: /^Back up match: Eastside/}),
+  ).toBeVisible();
+});

@@ -131,6 +131,13 @@ test('options from the last match are named while collapsed', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the last line-up is named beside Start match', async () => {
+  await openMatchSetup({recorders: [playSets(startTestMatch(), 'us', 'us')]});
+  expect(
+    screen.getByText('We serve · Line-up 5, 12, 9, 15, 7, 21'),
+  ).toBeOnTheScreen();
+});
+
 test('an earlier day’s tournament is one tap away', async () => {
   const match = {date: '2026-08-31', tournament: 'Harvest Cup'};
   await openMatchSetup({

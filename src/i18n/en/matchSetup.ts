@@ -26,6 +26,10 @@ export const matchSetup = {
   },
   moreOptions: 'More options',
   summary: {
+    lineup: {
+      us: 'We serve · Line-up %{jerseys}',
+      them: 'They serve · Line-up %{jerseys}',
+    },
     cap: 'Cap %{cap}',
     startingScore: 'From %{score}–%{score}',
     rules: '%{preset} rules',

@@ -13,3 +13,7 @@ test('each name is suggested once, in its first spelling', () => {
 test('typed text narrows the suggestions in any letter case', () => {
   expect(listSuggestions(NAMES, ' ST')).toEqual(['Westbrook', 'Eastside']);
 });
+
+test('a chosen suggestion leaves the others listed', () => {
+  expect(listSuggestions(NAMES, 'Eastside')).toHaveLength(3);
+});

@@ -18,6 +18,8 @@ interface FormScreenProps {
   /** Pinned below the panes. */
   notice?: ReactNode;
   submitLabel: string;
+  /** States choices that can be scrolled out of view in portrait. */
+  submitSummary?: string;
   /** Disables the submit button and says why. */
   disabledReason?: string | null;
   isSubmitting?: boolean;
@@ -33,6 +35,7 @@ export function FormScreen({
   secondPane,
   notice,
   submitLabel,
+  submitSummary,
   disabledReason = null,
   isSubmitting = false,
   onSubmit,
@@ -49,15 +52,20 @@ export function FormScreen({
       style={styles.submitButton}
     />
   );
+  const footerText = disabledReason ?? submitSummary;
   const footer = (
     <>
       {notice}
       <View style={styles.submitRow}>
-        {disabledReason !== null && (
-          <Text variant="label" tone="gold" align="center" aria-live="polite">
-            {disabledReason}
+        {footerText ? (
+          <Text
+            variant="label"
+            tone={disabledReason === null ? 'muted' : 'gold'}
+            align="center"
+            aria-live="polite">
+            {footerText}
           </Text>
-        )}
+        ) : null}
         {submitButton}
       </View>
     </>

@@ -5,7 +5,8 @@ export function listSuggestions(
   names: readonly string[],
   text: string,
 ): string[] {
-  const query = text.trim().toLowerCase();
+  // A chosen suggestion keeps the others in view, so that a wrong tap is easy to correct.
+  const query = names.includes(text) ? '' : text.trim().toLowerCase();
   const namesByKey = new Map<string, string>();
   for (const name of names) {
     const key = name.toLowerCase();

@@ -46,6 +46,7 @@ function MatchSetupForm({proposal}: {proposal: MatchProposal}): ReactElement {
           )
         }
         submitLabel={translate('matchSetup.start')}
+        submitSummary={viewModel.lineupSummary}
         disabledReason={editor.incompleteReason}
         isSubmitting={viewModel.isStarting}
         onSubmit={viewModel.onStart}

@@ -10,6 +10,7 @@ import {
 
 import {useStoredMutation} from 'context/queries';
 import {describeRefusal, describeSaveFailure} from 'formatting/errors';
+import {translate} from 'i18n';
 import {setUpMatch, type MatchProposal} from 'operations/matchSetup';
 import {
   useLineupEditor,
@@ -28,6 +29,7 @@ import {
 interface MatchSetupViewModel {
   form: UseFormReturn<MatchSetupValues, unknown, MatchSetupDetails>;
   editor: LineupEditor;
+  lineupSummary: string;
   isMidSet: boolean;
   showsMoreOptions: boolean;
   isStarting: boolean;
@@ -35,6 +37,18 @@ interface MatchSetupViewModel {
   discardDialog: ReactElement | null;
   onToggleMoreOptions: () => void;
   onStart: () => void;
+}
+
+function summarizeLineup({setup, players}: LineupEditor): string {
+  if (setup === null) {
+    return '';
+  }
+  const jerseys = setup.lineup.map(
+    playerId => players.find(({id}) => id === playerId)?.jersey,
+  );
+  return translate(`matchSetup.summary.lineup.${setup.firstServer}`, {
+    jerseys: jerseys.join(', '),
+  });
 }
 
 export function useMatchSetupViewModel(
@@ -103,6 +117,7 @@ export function useMatchSetupViewModel(
   return {
     form,
     editor,
+    lineupSummary: summarizeLineup(editor),
     isMidSet: lateScore.us !== '' || lateScore.them !== '',
     showsMoreOptions,
     isStarting: isSubmitting,
