@@ -54,6 +54,7 @@ export const matchSetup = {
   details: {
     title: 'Details',
     venue: 'Venue',
+    venues: {home: 'Home', away: 'Away', neutral: 'Neutral'},
     scrimmage: 'Scrimmage',
     scrimmageHint: 'A practice match.',
     endingsOnly: 'Endings only',

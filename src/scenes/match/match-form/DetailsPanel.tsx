@@ -9,7 +9,7 @@ import {NameField, type SuggestionProps} from './NameField';
 
 const VENUE_OPTIONS = VENUES.map(value => ({
   value,
-  label: translate(`season.match.venues.${value}`),
+  label: translate(`matchSetup.details.venues.${value}`),
 }));
 
 export function DetailsPanel({earlierMatches}: SuggestionProps): ReactElement {

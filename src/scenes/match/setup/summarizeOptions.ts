@@ -19,7 +19,7 @@ export function summarizeOptions(values: MatchSetupValues): string {
     cap !== '' && translate('matchSetup.summary.cap', {cap}),
     Number(startingScore) > 0 &&
       translate('matchSetup.summary.startingScore', {score: startingScore}),
-    translate(`season.match.venues.${values.venue}`),
+    translate(`matchSetup.details.venues.${values.venue}`),
     values.tournament.trim(),
     values.scrimmage && translate('matchSetup.details.scrimmage'),
     values.endingsOnly && translate('matchSetup.details.endingsOnly'),
