@@ -15,6 +15,17 @@ export interface AnalyzedMatchesLoad {
   progress: LoadProgress | null;
 }
 
+/** Keeps the identity of `matches`, so that returning to a report does not build it again. */
+function reuseUnchangedMatches(
+  previous: AnalyzedMatches | undefined,
+  next: AnalyzedMatches,
+): AnalyzedMatches {
+  return previous?.matches.length === next.matches.length &&
+    previous.matches.every((match, index) => match === next.matches[index])
+    ? {...next, matches: previous.matches}
+    : next;
+}
+
 /** The season's final matches, or the matches in `matchIds` whatever their status. */
 export function useAnalyzedMatches(
   seasonId: string,
@@ -29,8 +40,14 @@ export function useAnalyzedMatches(
         onProgress: setProgress,
         signal,
       }),
-    // Structural sharing would walk every touch of the season on each refetch.
-    {structuralSharing: false},
+    // The default structural sharing would walk every touch of the season on each refetch.
+    {
+      structuralSharing: (previous, next) =>
+        reuseUnchangedMatches(
+          previous as AnalyzedMatches | undefined,
+          next as AnalyzedMatches,
+        ),
+    },
   );
   return {query, progress};
 }

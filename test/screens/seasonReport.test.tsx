@@ -1,4 +1,6 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+
+import {storeMatchState} from 'operations/matches';
 
 import {playEvents, startTestMatch} from '../support/matches';
 import {createSeededRuntime} from '../support/memoryRepository';
@@ -67,6 +69,33 @@ describe('the season report', () => {
     fireEvent.changeText(screen.getByLabelText('To'), '2026-09-01');
     expect(screen.getByText('Pick a date on or after From.')).toBeOnTheScreen();
     expect(screen.getByText('No match fits')).toBeDisabled();
+  });
+
+  test('shows a changed match on return', async () => {
+    const recorder = playFinalMatch();
+    const runtime = await createSeededRuntime({recorders: [recorder]});
+    await openSeasonReport(runtime.repository);
+    await pressText('Kills leader');
+    await findText('Trend by match');
+    recorder.dispatch({type: 'updateMatch', changes: {scrimmage: true}});
+    await act(() => storeMatchState(runtime, recorder.getState()));
+    fireEvent.press(screen.getByLabelText('Back'));
+    expect(
+      await findText('Final matches only · 1 is a scrimmage'),
+    ).toBeOnTheScreen();
+  });
+
+  test('Export receives the filtered matches', async () => {
+    await openSeasonReport(
+      await createRepository(
+        playFinalMatch({scrimmage: true}),
+        playFinalMatch(),
+        playFinalMatch(),
+      ),
+    );
+    await pressText('Filter', 'No scrimmages', 'Show 2 matches', 'Export');
+    await screen.findAllByText(/PDF/, {}, WAIT_OPTIONS);
+    expect(screen.getByText(/2 final matches/)).toBeOnTheScreen();
   });
 
   test('Cancel leaves the report unfiltered', async () => {
