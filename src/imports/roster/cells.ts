@@ -5,6 +5,11 @@ export const DELIMITERS = ['\t', ';', '|', ','];
 const JERSEY_CELL_PATTERN =
   /^(?:no\.?|[#('="]{1,2})? ?(\d{1,3})(?:[.,]0+)?[.,:)"]{0,2}$/i;
 
+/** False for a line of only whitespace, delimiters and quotes. */
+export function hasContent(line: string): boolean {
+  return /[^\s,;|"]/.test(line);
+}
+
 export function normalizeCell(cell: string): string {
   return cell
     .normalize('NFC')

@@ -1,3 +1,5 @@
+import type {ZodType} from 'zod';
+
 import {translate} from 'i18n';
 import {
   createPlayerSchema,
@@ -25,10 +27,7 @@ function isSamePlayer(row: RosterRow, {number, name}: JerseyOwner): boolean {
   );
 }
 
-function findRowError(
-  row: RosterRow,
-  jerseyOwners: readonly JerseyOwner[],
-): string | null {
+function findRowError(row: RosterRow, schema: ZodType): string | null {
   if (row.ambiguity !== null) {
     return translate(`rosterImport.rowErrors.${row.ambiguity}`);
   }
@@ -40,10 +39,7 @@ function findRowError(
       jersey: row.jersey,
     });
   }
-  return (
-    createPlayerSchema(jerseyOwners).safeParse(row).error?.issues[0]?.message ??
-    null
-  );
+  return schema.safeParse(row).error?.issues[0]?.message ?? null;
 }
 
 function describeUnknownPositions({
@@ -63,6 +59,8 @@ export function checkRows(
   excludedRowNumbers: readonly number[] = [],
 ): CheckedRow[] {
   const jerseyOwners = [...roster];
+  // The schema reads jerseyOwners on every parse, so it sees the rows included so far.
+  const schema = createPlayerSchema(jerseyOwners);
   return rows.map(row => {
     const {rowNumber, jersey, name, positions} = row;
     const values = {rowNumber, player: {jersey, name, positions}};
@@ -73,7 +71,7 @@ export function checkRows(
         message: translate('rosterImport.existingPlayer'),
       };
     }
-    const error = findRowError(row, jerseyOwners);
+    const error = findRowError(row, schema);
     if (error !== null) {
       return {...values, status: 'invalid', message: error};
     }

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import {DELIMITERS, normalizeCell, parseJersey} from './cells';
+import {DELIMITERS, hasContent, normalizeCell, parseJersey} from './cells';
 import {isHeading} from './header';
 import {parsePositions} from './positions';
 import type {RosterRow} from './types';
@@ -96,7 +96,7 @@ function listJerseyCandidates(words: readonly string[]): string[] {
   );
 }
 
-/** Null for a line that holds only headings or delimiters. */
+/** Null for a line that holds only headings. */
 function readLine(line: string, rowNumber: number): RosterRow | null {
   const wordsByCell = splitLine(line);
   if (wordsByCell.flat().every(isHeading)) {
@@ -117,6 +117,6 @@ function readLine(line: string, rowNumber: number): RosterRow | null {
 /** Reads text without a header, one player a line: "12 Ana Ortiz OH" or "Ana Ortiz, #12". */
 export function readList(lines: readonly string[]): RosterRow[] {
   return lines.flatMap((line, lineIndex) =>
-    line.trim() === '' ? [] : (readLine(line, lineIndex + 1) ?? []),
+    hasContent(line) ? (readLine(line, lineIndex + 1) ?? []) : [],
   );
 }

@@ -1,6 +1,7 @@
 import type {Player} from 'types/player';
 import {translate} from 'i18n';
 
+import {hasContent} from './cells';
 import {findHeader} from './header';
 import {readList} from './readList';
 import {readTable} from './readTable';
@@ -15,7 +16,6 @@ const DOCUMENT_NAME_PATTERN =
   /\.(pdf|docx?|pages|rtf|html?|xml|json|png|jpe?g|heic)$/i;
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
 const REPLACEMENT_CHARACTER = '\uFFFD';
-const CELL_CONTENT_PATTERN = /[^\s,;|"]/;
 
 function describeSizeLimit(): string {
   return translate('rosterImport.refusals.tooLarge', {
@@ -57,8 +57,7 @@ export function readRosterText(text: string): RosterReadResult {
     return {refusal};
   }
   const lines = text.split(/\r\n|[\r\n\u2028]/);
-  const filledLines = lines.filter(line => CELL_CONTENT_PATTERN.test(line));
-  if (filledLines.length > MAX_ROSTER_LINE_COUNT) {
+  if (lines.filter(hasContent).length > MAX_ROSTER_LINE_COUNT) {
     return {
       refusal: translate('rosterImport.refusals.tooManyRows', {
         max: MAX_ROSTER_LINE_COUNT,

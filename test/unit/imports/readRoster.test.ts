@@ -89,6 +89,7 @@ describe('text without a header', () => {
     'OH 12 Ana Ortiz',
     '1. #12 Ana Ortiz OH',
     '12,Ana,Ortiz,OH',
+    ',,\n12,Ana Ortiz,OH\n,,',
     '"12";"Ana Ortiz";"OH"',
     '12\tOutside Hitter\tAna Ortiz',
     '12\tAna Ortiz\tRosa Ortiz\trosa@example.com\t2010-04-02\tOH',
