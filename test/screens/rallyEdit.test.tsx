@@ -59,6 +59,15 @@ describe('touches', () => {
     ).toBeOnTheScreen();
   });
 
+  test('the dialog stays on an implied touch that follows another', async () => {
+    await editRally('kill', 'us');
+    await pressButtons('Unknown attack');
+    selectChoice('Player', '12 Ortiz');
+    expect(
+      screen.getByRole('heading', {name: '12 Ortiz attack'}),
+    ).toBeOnTheScreen();
+  });
+
   test('a kill with no taps is given its hitter', async () => {
     await editRally('kill');
     await pressButtons('Unknown attack');

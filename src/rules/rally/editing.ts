@@ -5,13 +5,13 @@ import {changeRallyServe} from 'rules/repair';
 import {annotateTouch} from './annotations';
 import {createTouch} from './touches';
 
-/** The index in `Rally.touches` that the classified touch at `targetIndex` has, or gets once it is stored. */
-export function getStoredTouchIndex(
+/** The number of stored touches at or after the classified touch at `targetIndex`. */
+export function countStoredTouchesFrom(
   {touches}: RallyAnalysis,
   targetIndex: number,
 ): number {
   return touches
-    .slice(0, targetIndex)
+    .slice(targetIndex)
     .filter(({touchIndex}) => touchIndex !== null).length;
 }
 

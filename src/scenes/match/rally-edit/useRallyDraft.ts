@@ -8,7 +8,7 @@ import {setRallyOutcome} from 'rules/outcomes';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import {annotateTouch, type TouchChanges} from 'rules/rally/annotations';
 import {
-  getStoredTouchIndex,
+  countStoredTouchesFrom,
   insertTouch,
   removeTouch,
   setRallyServe,
@@ -53,7 +53,11 @@ export function useRallyDraft(
       changeTouch(targetIndex, changes) {
         const changed =
           annotateTouch(rally, analysis, targetIndex, changes) ?? rally;
-        const storedIndex = getStoredTouchIndex(analysis, targetIndex);
+        // Counted from the end, because storing an implied touch can also store those before it.
+        const storedIndex =
+          changed.touches.length -
+          countStoredTouchesFrom(analysis, targetIndex + 1) -
+          1;
         setRally(changed);
         return analyzeDraft(changed).touches.findIndex(
           ({touchIndex}) => touchIndex === storedIndex,

@@ -14,7 +14,7 @@ import {createSaveAction, previewRepair} from 'operations/repairs';
 import {getSnapshotAt, type LogPosition} from 'rules/logPosition';
 import {isOutcomePossible} from 'rules/outcomes';
 import type {TouchChanges} from 'rules/rally/annotations';
-import {getStoredTouchIndex} from 'rules/rally/editing';
+import {countStoredTouchesFrom} from 'rules/rally/editing';
 import type {RepairEffects} from 'rules/repairEffects';
 import {proposeDeletion} from 'scenes/match/repair/proposeDeletion';
 import type {RepairProposal} from 'scenes/match/repair/RepairDialog';
@@ -137,8 +137,7 @@ export function useRallyEditViewModel(
     onInsertBefore: targetIndex =>
       setDialog({
         type: 'pad',
-        followingCount:
-          rally.touches.length - getStoredTouchIndex(analysis, targetIndex),
+        followingCount: countStoredTouchesFrom(analysis, targetIndex),
       }),
     onAddTouches: () => setDialog({type: 'pad', followingCount: 0}),
     onSave: saveRally,
