@@ -46,7 +46,7 @@ export const timeout = {
   tooEarly: 'Too few to tell',
   momentum: {
     emptyLabel: 'Current run',
-    empty: 'No run to show',
+    empty: 'No run',
     since: 'Since %{score}',
     longestRun: 'Longest run, from %{score}',
     run: {us: 'Our run', them: 'Their run'},

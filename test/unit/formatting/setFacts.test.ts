@@ -51,7 +51,7 @@ function describeKillSpots(...spots) {
 test('at 0–0 every fact says that it has nothing yet', () => {
   const facts = Object.values(describeFacts(startTestMatch()));
   expect(facts.map(({headline}) => headline)).toEqual([
-    'No run to show',
+    'No run',
     'No pass data',
     'No scorer',
     'No kills',

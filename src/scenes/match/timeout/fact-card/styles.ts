@@ -96,7 +96,7 @@ function buildStyles({
       flexDirection: hasSideStrip ? 'column' : 'row',
       justifyContent: 'space-around',
       gap: spacing.sm,
-      maxWidth: hasSideStrip ? 124 : undefined,
+      maxWidth: hasSideStrip ? scaleSize(112) : undefined,
       paddingHorizontal: padding,
       paddingVertical: gap,
     },
