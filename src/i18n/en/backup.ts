@@ -8,7 +8,7 @@ export const backup = {
   matchLabel: '%{opponent} (%{date})',
   matchCount: {one: '1 match', other: '%{count} matches'},
   playerCount: {one: '1 player', other: '%{count} players'},
-  fileName: 'Rallybook backup %{subject} %{date}',
+  fileNamePrefix: 'Rallybook backup',
   progress: {
     backingUp: 'Preparing the backup',
     checking: 'Checking the file',

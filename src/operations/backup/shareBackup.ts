@@ -1,5 +1,6 @@
 import type {BackupManifest, MatchLabel} from 'types/backup';
 import {formatIsoDate} from 'formatting/dates';
+import {formatFileName} from 'formatting/fileNames';
 import {translate} from 'i18n';
 import type {Runtime} from 'operations/runtime';
 import type {ProgressListener} from 'operations/timeSlices';
@@ -20,11 +21,14 @@ function buildBackupFileName(
   {matchId}: BackupScope,
 ): string {
   const match = matches.find(({id}) => id === matchId);
-  const name = translate('backup.fileName', {
-    subject: match?.opponent ?? season.value.name,
-    date: match?.date ?? formatIsoDate(new Date(createdAt)),
-  });
-  return `${name.replace(/[\s"#%*/:<>?\\|]+/g, '-')}.jsonl`;
+  return formatFileName(
+    [
+      translate('backup.fileNamePrefix'),
+      match?.opponent ?? season.value.name,
+      match?.date ?? formatIsoDate(new Date(createdAt)),
+    ],
+    'jsonl',
+  );
 }
 
 export async function confirmBackup(

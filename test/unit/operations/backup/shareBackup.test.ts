@@ -84,7 +84,7 @@ test('a restored match needs no backup', async () => {
   expect(await listIdsWithoutBackup(target)).toEqual([]);
 });
 
-test('the file name has no character that a path or URI reserves', async () => {
+test('a match backup is named after its opponent and date', async () => {
   await renameOpponent('A/B: 16 "Black" #1');
 
   const {fileName} = await shareSeason(undefined, {matchId});
