@@ -1,5 +1,5 @@
-import {createStylesHook, spacing} from 'theme';
+import {createStylesHook} from 'theme';
 
 export const useStyles = createStylesHook(() => ({
-  options: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  options: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
 }));

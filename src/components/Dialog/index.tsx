@@ -54,13 +54,13 @@ export function Dialog({
           aria-label={title}
           onAccessibilityEscape={onDismiss}
           style={styles.card}>
-          <Text role="heading" variant="title" numberOfLines={3}>
-            {title}
-          </Text>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.body}
             contentContainerStyle={styles.bodyContent}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
             {message ? <Text tone="muted">{message}</Text> : null}
             {children}
           </ScrollView>

@@ -15,7 +15,7 @@ export const useStyles = createStylesHook(
       },
       card: {
         width: '100%',
-        maxWidth: isTablet ? 620 : 560,
+        maxWidth: 640,
         maxHeight: '100%',
         gap: sectionGap,
         padding: cardPadding,

@@ -78,7 +78,7 @@ export const sending = {
   alignment: {
     title: 'Line up with video',
     message:
-      'Find one rally in your video and enter the time of its serve. The others follow from when you tapped them.',
+      'Enter where the serve of the rally below is in your video. The other rallies follow from when you tapped them.',
     set: 'Set',
     rally: 'Rally',
     rallySummary: '%{score}: %{rally}',

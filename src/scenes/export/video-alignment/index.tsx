@@ -36,6 +36,20 @@ export function VideoAlignmentDialog({
       confirmLabel={translate('sending.alignment.confirm')}
       onConfirm={viewModel.onConfirm}
       onDismiss={onDismiss}>
+      <View style={styles.timeFields}>
+        {TIME_PARTS.map(name => (
+          <View key={name} style={styles.timeField}>
+            <FormTextField
+              control={viewModel.control}
+              name={name}
+              label={translate(`sending.alignment.${name}`)}
+              placeholder="0"
+              keyboardType="number-pad"
+              maxLength={4}
+            />
+          </View>
+        ))}
+      </View>
       {sets.length > 1 && (
         <ChoiceGroup
           label={translate('sending.alignment.set')}
@@ -69,20 +83,6 @@ export function VideoAlignmentDialog({
           })}
         </Text>
       )}
-      <View style={styles.timeFields}>
-        {TIME_PARTS.map(name => (
-          <View key={name} style={styles.timeField}>
-            <FormTextField
-              control={viewModel.control}
-              name={name}
-              label={translate(`sending.alignment.${name}`)}
-              placeholder="0"
-              keyboardType="number-pad"
-              maxLength={4}
-            />
-          </View>
-        ))}
-      </View>
       {sets.length > 1 && (
         <Toggle
           label={translate('sending.alignment.setOnly')}
