@@ -8,6 +8,9 @@ import {findOpenRally} from 'rules/selectors';
 import {upsertEvent} from './logUpdates';
 import type {ActionEnvironment, ActionResult, RallyAction} from './types';
 
+/** Longer than the interval between two touches of one possession; shorter than a possession of ours. */
+const POSSESSION_TAP_INTERVAL_MS = 2500;
+
 /** A rally with no taps and no time, served from `snapshot`. */
 export function createRally(
   id: string,
@@ -45,22 +48,37 @@ function getOffsetMs({startedAt, touches}: Rally, time: number): number {
   return Math.max(touches.at(-1)?.offsetMs ?? 0, time - (startedAt ?? time));
 }
 
-/** Free ball or Their block straight after Opponent marks that possession; it is not a second one. */
-function appendTouch(rally: Rally, touch: Touch): Rally {
-  const {touches, servingTeam} = rally;
+/**
+ * The rally's last touch merged with `touch`, or null unless both are one opponent
+ * possession: the same button tapped again at once, or Opponent and then its mark.
+ */
+function mergeOpponentTap(
+  {touches, servingTeam}: Rally,
+  touch: Touch,
+): Touch | null {
   const previous = touches.at(-1);
+  if (previous?.playerId !== OPPONENT_ID || touch.playerId !== OPPONENT_ID) {
+    return null;
+  }
+  const {override, offsetMs} = touch;
+  if (override === previous.override) {
+    return offsetMs - previous.offsetMs < POSSESSION_TAP_INTERVAL_MS
+      ? {...previous, offsetMs}
+      : null;
+  }
   const previousIsServe = servingTeam === 'them' && touches.length === 1;
-  const marksPrevious =
-    touch.playerId === OPPONENT_ID &&
-    touch.override !== null &&
-    previous?.playerId === OPPONENT_ID &&
-    previous.override === null &&
-    !previousIsServe;
+  return previous.override === null && !previousIsServe
+    ? {...previous, override}
+    : null;
+}
+
+function appendTouch(rally: Rally, touch: Touch): Rally {
+  const mergedTouch = mergeOpponentTap(rally, touch);
   return {
     ...rally,
-    touches: marksPrevious
-      ? [...touches.slice(0, -1), {...previous, override: touch.override}]
-      : [...touches, touch],
+    touches: mergedTouch
+      ? [...rally.touches.slice(0, -1), mergedTouch]
+      : [...rally.touches, touch],
   };
 }
 

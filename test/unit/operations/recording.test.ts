@@ -47,6 +47,35 @@ test.each([
   },
 );
 
+describe('Opponent tapped again', () => {
+  test('on their serve leaves our first touch a reception', () => {
+    expect(formatCredits(playRally('them', 'opp opp 3 5 12 kill'))).toBe(
+      '3: Rec; 5: SetAtt, A; 12: TA, K',
+    );
+  });
+
+  test('for each of their three hits is one attack', () => {
+    const {clock, recorder} = startTimedMatch();
+
+    for (const tap of ['5', 'opp', 'opp', 'opp', 'opp-point']) {
+      playEvents(recorder, tap);
+      clock.advanceTime(1500);
+    }
+
+    expect(formatKinds(recorder)).toBe('serve, attack');
+  });
+
+  test('after an untapped possession of ours is a second possession', () => {
+    const {clock, recorder} = startTimedMatch();
+    playEvents(recorder, '5 opp');
+    clock.advanceTime(6000);
+
+    playEvents(recorder, 'opp opp-point');
+
+    expect(formatKinds(recorder)).toBe('serve, attack, attack');
+  });
+});
+
 test('a refused action leaves none of its transaction behind', () => {
   const recorder = playRally('them', '3 5 12');
   const expected = recorder.getState();
