@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {RULE_PRESETS} from 'rules/presets';
 
+import {launchLive} from '../support/launchLive';
 import {loadMatchStates, pressButtons} from '../support/matchForms';
 import {
   getPlayerId,
@@ -9,25 +10,14 @@ import {
   startTestMatch,
   TEST_PLAYERS,
 } from '../support/matches';
-import {createSeededRuntime} from '../support/memoryRepository';
 import {playSets} from '../support/playSets';
-import {renderApp} from '../support/renderApp';
-
-async function launchLive(recorder, players = TEST_PLAYERS) {
-  const {repository} = await createSeededRuntime({
-    recorders: [recorder],
-    players,
-  });
-  renderApp(repository);
-  return repository;
-}
 
 test('a starter who was made inactive leaves a gap in the next set', async () => {
   const players = TEST_PLAYERS.map(player => ({
     ...player,
     active: player.number !== 12,
   }));
-  await launchLive(playSets(startTestMatch(), 'us'), players);
+  await launchLive(playSets(startTestMatch(), 'us'), {}, players);
   await pressButtons('Next set');
   expect(
     await screen.findByLabelText('Zone 2, empty, selected'),
@@ -44,7 +34,7 @@ test('the next set drops a libero whom the rules no longer allow', async () => {
     type: 'updateMatch',
     changes: {rules: RULE_PRESETS.standard},
   });
-  const repository = await launchLive(playSets(recorder, 'us'));
+  const {repository} = await launchLive(playSets(recorder, 'us'));
   await pressButtons('Next set', 'Start set 2');
   const [{log}] = await loadMatchStates(repository);
   expect(log.sets[1].liberoIds).toEqual([getPlayerId(3)]);

@@ -6,28 +6,13 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import {launchLive} from '../support/launchLive';
 import {
   playEvents,
   playToScore,
   startNextSet,
   startTestMatch,
 } from '../support/matches';
-import {createSeededRuntime} from '../support/memoryRepository';
-import {renderApp} from '../support/renderApp';
-
-async function launchLive(
-  recorder = startTestMatch(),
-  repositoryOverrides = {},
-) {
-  const {repository} = await createSeededRuntime({recorders: [recorder]});
-  const services = renderApp({...repository, ...repositoryOverrides});
-  await screen.findByTestId('score-us', {}, {timeout: 20000});
-  const loadEvents = async () =>
-    (await repository.loadMatchLog(recorder.getState().log.match.id)).sets.at(
-      -1,
-    ).events;
-  return {services, loadEvents};
-}
 
 function pressPads(...labels) {
   labels.forEach(label => fireEvent.press(screen.getByLabelText(label)));
