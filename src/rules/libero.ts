@@ -75,6 +75,18 @@ export function findReplacedPlayerId(snapshot: SetSnapshot): string | null {
   );
 }
 
+/** Who stands in `zone`: the line-up's player, or the libero who is replacing that player. */
+export function getZoneOccupantId(snapshot: SetSnapshot, zone: number): string {
+  if (zone === SERVING_ZONE && snapshot.servingTeam === 'us') {
+    return getServerId(snapshot);
+  }
+  const {activeLiberoId, lineup, rotation} = snapshot;
+  const playerId = getPlayerInZone(lineup, rotation, zone);
+  return activeLiberoId !== null && playerId === findReplacedPlayerId(snapshot)
+    ? activeLiberoId
+    : playerId;
+}
+
 export function checkLiberoReplacement(
   snapshot: SetSnapshot,
   rules: MatchRules,

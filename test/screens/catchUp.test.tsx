@@ -127,3 +127,13 @@ test.each([
 
   await expectStoredEvents([expected]);
 });
+
+test('the court shows a serving libero in place of the replaced player', async () => {
+  await launchLive(playEvents(startTestMatch({preset: 'usav'}), '3 ace'));
+
+  await openSceneFromLive(['More', 'Catch up'], '3 Brandt to serve');
+
+  expect(screen.getByTestId('serve-picker-zone-1')).toHaveTextContent(
+    '3serves',
+  );
+});

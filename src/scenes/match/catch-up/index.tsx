@@ -79,7 +79,7 @@ function CatchUpView({
       <ServePicker
         value={viewModel.serve}
         onChange={viewModel.onChangeServe}
-        lineup={liveSet.set.current.lineup}
+        snapshot={liveSet.set.current}
         playersById={viewModel.playersById}
         teamNames={teamNames}
       />

@@ -91,7 +91,7 @@ function RallyEditor({
             <ServePicker
               value={draft.rally}
               onChange={draft.setServe}
-              lineup={snapshot.lineup}
+              snapshot={snapshot}
               playersById={match.playersById}
               teamNames={match.teamNames}
             />

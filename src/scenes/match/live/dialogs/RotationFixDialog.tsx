@@ -1,16 +1,18 @@
 import {useState, type ReactElement} from 'react';
 
 import {ConfirmDialog} from 'components/ConfirmDialog';
+import {useMatchState} from 'context/match';
 import {translate} from 'i18n';
-import {useBoard, useLiveView} from 'scenes/match/live/board/context';
+import {useBoard} from 'scenes/match/live/board/context';
+import {getLastSet} from 'scenes/match/live/model/liveView';
 import {ServePicker} from 'scenes/match/shared/ServePicker';
 
 import type {LiveDialogProps} from './types';
 
 export function RotationFixDialog({onClose}: LiveDialogProps): ReactElement {
-  const {controller, playersById, teamNames} = useBoard();
-  const {lineup, rotation} = useLiveView(view => view.court);
-  const servingTeam = useLiveView(view => view.servingTeam);
+  const {controller, recorder, playersById, teamNames} = useBoard();
+  const {current} = getLastSet(useMatchState(recorder));
+  const {servingTeam, rotation} = current;
   const [selection, setSelection] = useState({servingTeam, rotation});
   const fixRotation = (): void => {
     controller.dispatch({type: 'fixRotation', ...selection});
@@ -25,7 +27,7 @@ export function RotationFixDialog({onClose}: LiveDialogProps): ReactElement {
       <ServePicker
         value={selection}
         onChange={setSelection}
-        lineup={lineup}
+        snapshot={current}
         playersById={playersById}
         teamNames={teamNames}
       />

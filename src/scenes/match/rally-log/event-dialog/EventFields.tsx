@@ -29,7 +29,7 @@ export function EventFields(
     label: teamNames[team],
   }));
   const court = {
-    lineup: getSnapshotAt(position).lineup,
+    snapshot: getSnapshotAt(position),
     playersById,
     teamNames,
   };

@@ -3,12 +3,14 @@ import {View} from 'react-native';
 
 import type {PlayersById} from 'types/player';
 import {TEAMS, type Team} from 'types/rally';
+import type {SetSnapshot} from 'types/state';
 import {ChoiceGroup} from 'components/ChoiceGroup';
 import {CourtGrid} from 'components/CourtGrid';
 import {MaxFontScaleContext, Text} from 'components/Text';
 import {getShortName} from 'formatting/names';
 import {translate} from 'i18n';
-import {getPlayerInZone, ROTATIONS, SERVING_ZONE} from 'rules/rotation';
+import {getZoneOccupantId} from 'rules/libero';
+import {ROTATIONS, SERVING_ZONE} from 'rules/rotation';
 
 import {useStyles} from './styles';
 
@@ -20,8 +22,8 @@ export interface ServeSelection {
 interface ServePickerProps {
   value: ServeSelection;
   onChange: (value: ServeSelection) => void;
-  /** In serve order, as in a snapshot. */
-  lineup: readonly string[];
+  /** Supplies the line-up and the libero; `value` replaces its serve and rotation. */
+  snapshot: SetSnapshot;
   playersById: PlayersById;
   teamNames: Record<Team, string>;
 }
@@ -30,17 +32,21 @@ interface ServePickerProps {
 export function ServePicker({
   value,
   onChange,
-  lineup,
+  snapshot,
   playersById,
   teamNames,
 }: ServePickerProps): ReactElement {
   const styles = useStyles();
   const {servingTeam, rotation} = value;
   const renderZone = (zone: number): ReactElement => {
-    const player = playersById.get(getPlayerInZone(lineup, rotation, zone));
+    const player = playersById.get(
+      getZoneOccupantId({...snapshot, servingTeam, rotation}, zone),
+    );
     const isServing = servingTeam === 'us' && zone === SERVING_ZONE;
     return (
-      <View style={[styles.zone, isServing && styles.servingZone]}>
+      <View
+        testID={`serve-picker-zone-${zone}`}
+        style={[styles.zone, isServing && styles.servingZone]}>
         <Text variant="title" align="center">
           {player?.jersey}
         </Text>
