@@ -11,6 +11,7 @@ import {
   openLiveMatch,
   tapRallies,
 } from './support/live';
+import {startTwoLiberoMatch} from './support/setup';
 
 const getButtonBoxes = page =>
   page.getByRole('button').evaluateAll(buttons =>
@@ -59,6 +60,26 @@ for (const viewport of [
     });
   });
 }
+
+test('no buttons overlap with two liberos between the system bars of a small phone', async ({
+  page,
+}) => {
+  await startTwoLiberoMatch(page);
+  await page.setViewportSize({width: 360, height: 560});
+  await tapRallies(page, '5');
+  const boxes = await getButtonBoxes(page);
+  const overlappingBoxes = boxes.filter(box =>
+    boxes.some(
+      other =>
+        other !== box &&
+        box.left < other.right &&
+        other.left < box.right &&
+        box.top < other.bottom &&
+        other.top < box.bottom,
+    ),
+  );
+  expect(overlappingBoxes).toEqual([]);
+});
 
 test('in landscape a side change is a half turn', async ({page}) => {
   await page.setViewportSize(VIEWPORTS.tabletLandscape);

@@ -66,6 +66,16 @@ export async function setUpMatch(
   await expect(getButton(page, 'Start match')).toBeHidden();
 }
 
+/** Launches the app and starts a match in which 3 Brandt and 18 Demir are liberos and may serve. */
+export async function startTwoLiberoMatch(page) {
+  await openSampleMatchSetup(page);
+  await expandMoreOptions(page);
+  await getChoice(page, 'League rules', 'Club').click();
+  await page.getByRole('button', {name: /^Liberos/}).click();
+  await page.getByRole('checkbox', {name: '18 Demir'}).last().click();
+  await setUpMatch(page);
+}
+
 /**
  * Starts the set from its open line-up screen, which returns to Live.
  * A deciding set needs `firstServe`, 'Us' or 'Them'.

@@ -12,7 +12,7 @@ import {ScorePanel} from './scoreboard/ScorePanel';
 import {SpotArea} from './spot-area';
 import {useStyles} from './styles';
 
-/** The board never scrolls, so system text may grow only a little. */
+/** The board never scrolls, so system text may grow only a little, and not at all in a landscape phone's narrow pads. */
 const MAX_FONT_SCALE = 1.15;
 
 function PortraitLayout(): ReactElement {
@@ -80,8 +80,9 @@ const Layout = memo(function LayoutView(): ReactElement {
 /** The recording surface that Live and Practice share. Needs a `BoardContext`. */
 export function LiveBoard({header}: {header: ReactNode}): ReactElement {
   const styles = useStyles();
+  const {isLandscape, isTablet} = useTokens();
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+    <MaxFontScaleContext value={isLandscape && !isTablet ? 1 : MAX_FONT_SCALE}>
       <View style={styles.board}>
         {header}
         <Layout />

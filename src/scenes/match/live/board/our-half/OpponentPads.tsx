@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {OPPONENT_ID, type TouchKind} from 'types/rally';
@@ -8,7 +8,7 @@ import {useBoard} from 'scenes/match/live/board/context';
 
 import {useStyles} from './styles';
 
-export function OpponentPads(): ReactElement {
+export function OpponentPads({children}: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const {controller} = useBoard();
   const recordPossession = (override?: TouchKind): void =>
@@ -33,6 +33,7 @@ export function OpponentPads(): ReactElement {
         label={translate('live.court.freeBall')}
         onPress={() => recordPossession('freeball')}
       />
+      {children}
     </View>
   );
 }

@@ -43,6 +43,7 @@ const PlayerLabels = memo(function PlayerLabelsView({
       <Text
         variant="figure"
         tone={isReplaced ? 'muted' : 'normal'}
+        maxFontSizeMultiplier={1}
         style={styles.jersey}>
         {player?.jersey ?? translate('touches.unknownJersey')}
       </Text>

@@ -11,14 +11,16 @@ import {
 import {getPlayerInZone} from 'rules/rotation';
 import {useLiveView} from 'scenes/match/live/board/context';
 import {useOurNetEdge} from 'scenes/match/live/board/useOurNetEdge';
+import {useTokens} from 'theme';
 
 import {OpponentPads} from './OpponentPads';
 import {PlayerPad} from './PlayerPad';
 import {SetEndPanel} from './SetEndPanel';
 import {useStyles} from './styles';
 
-function Players({netEdge}: {netEdge: NetEdge}): ReactElement {
+function TouchPads({netEdge}: {netEdge: NetEdge}): ReactElement {
   const styles = useStyles();
+  const {isWide} = useTokens();
   const {lineup, rotation, liberoIds, setterIds, serverId, replacedPlayerId} =
     useLiveView(view => view.court);
   const renderZone = (zone: number): ReactElement => {
@@ -32,30 +34,38 @@ function Players({netEdge}: {netEdge: NetEdge}): ReactElement {
       />
     );
   };
+  const unknownPad = <PlayerPad playerId={UNKNOWN_PLAYER_ID} />;
+  // A portrait phone has the height for only two pads beside the court.
+  const isBenchFull = !isWide && liberoIds.length > 1;
   // The libero and Unknown stand beside the court in portrait, and behind it in landscape.
   return (
-    <View
-      style={[
-        styles.players,
-        netEdge === 'top' ? ALONG_NET.top : FROM_NET[netEdge],
-      ]}>
-      <CourtGrid
-        netEdge={netEdge}
-        renderZone={renderZone}
-        style={styles.court}
-      />
-      <View style={styles.benchPads}>
-        <PlayerPad playerId={UNKNOWN_PLAYER_ID} />
-        {liberoIds.map(liberoId => (
-          <PlayerPad
-            key={liberoId}
-            playerId={liberoId}
-            isLibero
-            isServing={liberoId === serverId}
-          />
-        ))}
+    <>
+      <OpponentPads>
+        {isBenchFull && <View style={styles.benchPads}>{unknownPad}</View>}
+      </OpponentPads>
+      <View
+        style={[
+          styles.players,
+          netEdge === 'top' ? ALONG_NET.top : FROM_NET[netEdge],
+        ]}>
+        <CourtGrid
+          netEdge={netEdge}
+          renderZone={renderZone}
+          style={styles.court}
+        />
+        <View style={styles.benchPads}>
+          {!isBenchFull && unknownPad}
+          {liberoIds.map(liberoId => (
+            <PlayerPad
+              key={liberoId}
+              playerId={liberoId}
+              isLibero
+              isServing={liberoId === serverId}
+            />
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
@@ -68,10 +78,7 @@ export function OurHalf({style}: {style: StyleProp<ViewStyle>}): ReactElement {
       {setEnd ? (
         <SetEndPanel setEnd={setEnd} />
       ) : (
-        <>
-          <OpponentPads />
-          <Players netEdge={netEdge} />
-        </>
+        <TouchPads netEdge={netEdge} />
       )}
     </View>
   );

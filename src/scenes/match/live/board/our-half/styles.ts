@@ -33,11 +33,11 @@ export const useStyles = createStylesHook(({padGap, isTablet, isLandscape}) => {
     },
     jersey: isTablet
       ? {fontSize: 52, lineHeight: 62}
-      : {marginTop: spacing.xs, lineHeight: 32},
+      : {marginBottom: -spacing.xs, fontSize: 26, lineHeight: 30},
     caption: {maxWidth: '100%', fontSize: isTablet ? 16 : 11.5},
     serveBadge: {
       position: 'absolute',
-      top: isTablet ? 4 : -2,
+      top: isTablet ? 4 : -5,
       overflow: 'hidden',
       paddingHorizontal: isTablet ? 10 : 6,
       borderRadius: radii.small,
