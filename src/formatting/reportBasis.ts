@@ -58,7 +58,7 @@ export function describeReportBasis({totals}: Report): string {
 
 /** One sentence for each kind of play that the report covers partly or not at all. */
 export function listRecordingGaps({totals, sets}: Report): string[] {
-  const recordedSets = sets.filter(({state}) => state.log.recorded);
+  const recordedSets = sets.filter(set => set.totals.setCount > 0);
   const unrecordedPointCount = recordedSets.reduce(
     (sum, {totals: {points}}) =>
       sum + points.us.unrecorded + points.them.unrecorded,

@@ -75,7 +75,12 @@ function countPointsWithoutRally(
   }
 }
 
-export function analyzeSet(set: SetState, rules: MatchRules): AnalyzedSet {
+/** A set that ended with no scored rally, such as a forfeit, is not a set played: it would dilute every per-set rate. */
+export function analyzeSet(
+  set: SetState,
+  rules: MatchRules,
+  isMatchFinal: boolean = false,
+): AnalyzedSet {
   const rallies = set.entries.filter(isRallyEntry).map(entry => ({
     set: set.log,
     entry,
@@ -84,13 +89,16 @@ export function analyzeSet(set: SetState, rules: MatchRules): AnalyzedSet {
   const totals = createTotals();
   rallies.forEach(rally => countRally(totals, rally));
   countPointsWithoutRally(totals, set);
-  if (set.log.recorded) {
+  const isInProgress = set.status === 'live' && !isMatchFinal;
+  if (set.log.recorded && (isInProgress || totals.rallyCount > 0)) {
     countSetsPlayed(totals, set);
   }
   return {state: set, rallies, totals};
 }
 
 export function analyzeMatch(state: MatchState): AnalyzedMatch {
-  const sets = state.sets.map(set => analyzeSet(set, state.log.match.rules));
+  const sets = state.sets.map(set =>
+    analyzeSet(set, state.log.match.rules, state.status === 'final'),
+  );
   return {state, sets, totals: sumTotals(sets.map(({totals}) => totals))};
 }

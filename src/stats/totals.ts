@@ -37,7 +37,7 @@ export interface SpotRecord extends Spot {
 
 /** The counters of a rally, a set, a match or a season. They hold no ratios, so they can be summed. */
 export interface Totals {
-  /** Recorded sets only. */
+  /** Sets with a scored rally, and the set in progress. */
   setCount: number;
   rallyCount: number;
   endingOnlyRallyCount: number;

@@ -33,8 +33,8 @@ test('a ratio is not led by a player below the minimum', () => {
 });
 
 test('the minimum grows to one attempt for each set of the season', () => {
-  const twoSetMatches = Array(7).fill(listAttackRallies(12, 1, 2));
-  expect(findLeader('efficiency', ...twoSetMatches).minAttempts).toBe(14);
+  const oneSetMatches = Array(14).fill(listAttackRallies(12, 1, 2));
+  expect(findLeader('efficiency', ...oneSetMatches).minAttempts).toBe(14);
 });
 
 test('a tie names the other players', () => {
