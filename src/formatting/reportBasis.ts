@@ -67,6 +67,10 @@ export function listRecordingGaps({totals, sets}: Report): string[] {
   const gaps = [
     {kind: 'endingOnlyRallies', count: totals.endingOnlyRallyCount},
     {kind: 'unrecordedPoints', count: unrecordedPointCount},
+    {
+      kind: 'removedPoints',
+      count: -(totals.points.us.removed + totals.points.them.removed),
+    },
     {kind: 'unrecordedSets', count: sets.length - recordedSets.length},
   ] as const;
   return gaps

@@ -14,6 +14,13 @@ export function getOtherTeam(team: Team): Team {
   return team === 'us' ? 'them' : 'us';
 }
 
+export function getTeamScore(
+  {usScore, themScore}: SetSnapshot,
+  team: Team,
+): number {
+  return team === 'us' ? usScore : themScore;
+}
+
 export function getMaxSetCount(match: SetCountFormat): number {
   return match.format.fixedSetCount ?? match.bestOf;
 }

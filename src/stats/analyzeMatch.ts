@@ -1,14 +1,20 @@
 import type {MatchRules} from 'types/match';
-import {TEAMS} from 'types/rally';
+import {TEAMS, type Team} from 'types/rally';
 import type {MatchState, SetState} from 'types/state';
 import {findReplacedPlayerId} from 'rules/libero';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
+import {getTeamScore} from 'rules/scoring';
 import {isRallyEntry} from 'rules/selectors';
 
 import {countRally, type AnalyzedRally} from './countRally';
 import {createPlayerCounts} from './playerCounts';
 import {sumTotals} from './sum';
-import {createTotals, getOrCreateCounts, type Totals} from './totals';
+import {
+  createTotals,
+  getOrCreateCounts,
+  type ScorePart,
+  type Totals,
+} from './totals';
 
 export interface AnalyzedSet {
   state: SetState;
@@ -57,22 +63,23 @@ function countSetsPlayed(totals: Totals, set: SetState): void {
   });
 }
 
-/** Call after the rallies are counted: whatever they and the penalties leave of the score is unrecorded. */
+/** Call after the rallies are counted: whatever the other parts leave of the score is unrecorded. */
 function countPointsWithoutRally(
-  {points}: Totals,
-  {log, current}: SetState,
+  points: Record<ScorePart, number>,
+  {entries, current}: SetState,
+  team: Team,
 ): void {
-  for (const event of log.events) {
-    if (event.type === 'barePoint' && event.cause === 'penalty') {
-      points[event.pointTo].penalty += 1;
+  for (const {event, before, after} of entries) {
+    const scoreChange = getTeamScore(after, team) - getTeamScore(before, team);
+    if (scoreChange < 0) {
+      points.removed += scoreChange;
+    } else if (event.type === 'barePoint' && event.cause === 'penalty') {
+      points.penalty += scoreChange;
     }
   }
-  for (const team of TEAMS) {
-    const score = team === 'us' ? current.usScore : current.themScore;
-    points[team].unrecorded =
-      score -
-      Object.values(points[team]).reduce((sum, count) => sum + count, 0);
-  }
+  points.unrecorded =
+    getTeamScore(current, team) -
+    Object.values(points).reduce((sum, count) => sum + count, 0);
 }
 
 /** A set that ended with no scored rally, such as a forfeit, is not a set played: it would dilute every per-set rate. */
@@ -88,7 +95,9 @@ export function analyzeSet(
   }));
   const totals = createTotals();
   rallies.forEach(rally => countRally(totals, rally));
-  countPointsWithoutRally(totals, set);
+  TEAMS.forEach(team =>
+    countPointsWithoutRally(totals.points[team], set, team),
+  );
   const isInProgress = set.status === 'live' && !isMatchFinal;
   if (set.log.recorded && (isInProgress || totals.rallyCount > 0)) {
     countSetsPlayed(totals, set);

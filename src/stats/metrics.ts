@@ -9,7 +9,7 @@ import {
   type RotationStatisticId,
 } from './rotationStatistics';
 import {filterSpots, type SpotFilter} from './spots';
-import {createTotals, type PointCause, type Totals} from './totals';
+import {createTotals, type ScorePart, type Totals} from './totals';
 
 export interface PlayerMetric {
   source: 'players' | 'opponents';
@@ -28,7 +28,7 @@ type CountedMetric =
   | PlayerMetric
   | RotationMetric
   | {source: 'sideOutsByPassRating'; rowKey: PassRating}
-  | {source: 'points'; team: Team; rowKey: PointCause | null}
+  | {source: 'points'; team: Team; rowKey: ScorePart | null}
   | {source: 'spots'; filter: SpotFilter};
 
 interface RunMetric {

@@ -4,9 +4,13 @@ import type {PassRating, Spot, Team} from 'types/rally';
 
 import type {PlayerCounts} from './playerCounts';
 
-/** 'unrecorded' also covers starting scores and scoreboard adjustments. */
+/** 'unrecorded' also covers starting scores and a raised score. */
 export const POINT_CAUSES = [...RALLY_CAUSES, ...BARE_POINT_CAUSES] as const;
 export type PointCause = (typeof POINT_CAUSES)[number];
+
+/** These add up to a team's score. 'removed' is negative: the points by which the score was lowered. */
+export const SCORE_PARTS = [...POINT_CAUSES, 'removed'] as const;
+export type ScorePart = (typeof SCORE_PARTS)[number];
 
 export interface SideOutCounts {
   receives: number;
@@ -45,7 +49,7 @@ export interface Totals {
   players: Record<string, PlayerCounts>;
   /** By tagged jersey number; `UNKNOWN_PLAYER_ID` holds untagged touches. */
   opponents: Record<string, PlayerCounts>;
-  points: Record<Team, Record<PointCause, number>>;
+  points: Record<Team, Record<ScorePart, number>>;
   rotations: Record<number, RotationCounts>;
   setterZones: Record<number, RotationCounts>;
   sideOutsByPassRating: Record<PassRating, SideOutCounts>;
@@ -69,7 +73,7 @@ export function createRotationCounts(): RotationCounts {
   };
 }
 
-function createPointCounts(): Record<PointCause, number> {
+function createPointCounts(): Record<ScorePart, number> {
   return {
     kill: 0,
     ace: 0,
@@ -81,6 +85,7 @@ function createPointCounts(): Record<PointCause, number> {
     unknown: 0,
     unrecorded: 0,
     penalty: 0,
+    removed: 0,
   };
 }
 

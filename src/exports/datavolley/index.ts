@@ -9,14 +9,13 @@ import type {SetSnapshot} from 'types/state';
 import {
   GENERATOR,
   getMatchSource,
-  getTeamScore,
   type MatchSource,
 } from 'exports/shared/matchSource';
 import {getTeamCodes, splitPlayerName} from 'exports/shared/names';
 import {replaceControlCharacters} from 'exports/shared/xml';
 import {translate} from 'i18n';
 import {getZoneOfSlot} from 'rules/rotation';
-import {isDecidingSet} from 'rules/scoring';
+import {getTeamScore, isDecidingSet} from 'rules/scoring';
 import type {AnalyzedSet} from 'stats/analyzeMatch';
 import type {Report} from 'stats/report';
 

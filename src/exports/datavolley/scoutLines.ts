@@ -1,7 +1,6 @@
 import type {Team} from 'types/rally';
 import type {SetSnapshot} from 'types/state';
 import {
-  getTeamScore,
   listPlays,
   type MatchSource,
   type Play,
@@ -13,6 +12,7 @@ import {
   getZoneOfSlot,
   SERVING_ZONE,
 } from 'rules/rotation';
+import {getTeamScore} from 'rules/scoring';
 import {alignWithRally} from 'rules/serving';
 import type {AnalyzedSet} from 'stats/analyzeMatch';
 

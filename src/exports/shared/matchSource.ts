@@ -2,7 +2,7 @@ import type {RallyAnalysis} from 'types/analysis';
 import type {Match} from 'types/match';
 import type {PlayersById} from 'types/player';
 import type {Team} from 'types/rally';
-import type {LogEntry, MatchState, SetSnapshot} from 'types/state';
+import type {LogEntry, MatchState} from 'types/state';
 import {formatTeamName} from 'formatting/names';
 import {getOtherTeam} from 'rules/scoring';
 import type {AnalyzedSet} from 'stats/analyzeMatch';
@@ -57,11 +57,4 @@ export function listPlays({state, rallies}: AnalyzedSet): Play[] {
       ...entry,
       analysis: analysesById.get(entry.event.id) ?? null,
     }));
-}
-
-export function getTeamScore(
-  {usScore, themScore}: SetSnapshot,
-  team: Team,
-): number {
-  return team === 'us' ? usScore : themScore;
 }

@@ -4,11 +4,11 @@ import {parseISO} from 'date-fns/parseISO';
 import {
   GENERATOR,
   getMatchSource,
-  getTeamScore,
   type MatchSource,
 } from 'exports/shared/matchSource';
 import {getTeamCodes} from 'exports/shared/names';
 import {buildXml} from 'exports/shared/xml';
+import {getTeamScore} from 'rules/scoring';
 import type {Report} from 'stats/report';
 
 import {buildPlays} from './plays';

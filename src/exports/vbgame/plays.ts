@@ -1,11 +1,11 @@
 import type {ClassifiedTouch, RallyAnalysis} from 'types/analysis';
 import {
-  getTeamScore,
   listPlays,
   type MatchSource,
   type Play,
 } from 'exports/shared/matchSource';
 import {getTeamCodes} from 'exports/shared/names';
+import {getTeamScore} from 'rules/scoring';
 import type {AnalyzedSet} from 'stats/analyzeMatch';
 
 import {formatFullName} from './teams';

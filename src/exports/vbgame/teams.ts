@@ -1,8 +1,9 @@
 import type {Player} from 'types/player';
 import type {Team} from 'types/rally';
-import {getTeamScore, type MatchSource} from 'exports/shared/matchSource';
+import {type MatchSource} from 'exports/shared/matchSource';
 import {getTeamCodes, splitPlayerName} from 'exports/shared/names';
 import {formatEfficiency} from 'formatting/numbers';
+import {getTeamScore} from 'rules/scoring';
 import type {PlayerCounts} from 'stats/playerCounts';
 import {
   countPlayerBlocks,

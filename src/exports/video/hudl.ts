@@ -6,13 +6,13 @@ import {TEAMS, type TouchKind} from 'types/rally';
 import {
   GENERATOR,
   getMatchSource,
-  getTeamScore,
   listPlays,
   type MatchSource,
   type Play,
 } from 'exports/shared/matchSource';
 import {isAssistingBlock, splitIntoSkills} from 'exports/shared/skills';
 import {buildXml} from 'exports/shared/xml';
+import {getTeamScore} from 'rules/scoring';
 import type {AnalyzedSet} from 'stats/analyzeMatch';
 import {getPassRating} from 'stats/countTouches';
 import type {Report} from 'stats/report';

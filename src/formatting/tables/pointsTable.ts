@@ -3,7 +3,7 @@ import {TEAMS, type Team} from 'types/rally';
 import {translate} from 'i18n';
 import {measureCount} from 'stats/measures';
 import type {Report} from 'stats/report';
-import {POINT_CAUSES, type PointCause} from 'stats/totals';
+import {SCORE_PARTS, type ScorePart} from 'stats/totals';
 
 import {
   buildCell,
@@ -14,13 +14,13 @@ import {
 
 /** Each team's points by cause, ours first. A cause by which neither team scored has no row. */
 export function buildPointsTable({totals: {points}}: Report): ReportTable {
-  function buildPointCell(team: Team, rowKey: PointCause | null): ReportCell {
-    const sumPoints = (causes: readonly PointCause[]): number =>
+  function buildPointCell(team: Team, rowKey: ScorePart | null): ReportCell {
+    const sumPoints = (causes: readonly ScorePart[]): number =>
       causes
         .filter(cause => rowKey === null || cause === rowKey)
         .reduce((sum, cause) => sum + points[team][cause], 0);
     return buildCell(
-      measureCount(sumPoints(POINT_CAUSES)),
+      measureCount(sumPoints(SCORE_PARTS)),
       sumPoints(RALLY_CAUSES) > 0 ? {source: 'points', team, rowKey} : null,
     );
   }
@@ -34,7 +34,7 @@ export function buildPointsTable({totals: {points}}: Report): ReportTable {
       name: translate(`reports.pointColumns.${team}.name`),
       explanation: translate('reports.pointColumns.explanation'),
     })),
-    rows: POINT_CAUSES.filter(cause =>
+    rows: SCORE_PARTS.filter(cause =>
       TEAMS.some(team => points[team][cause] !== 0),
     ).map(cause => ({
       key: cause,

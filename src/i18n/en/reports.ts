@@ -53,6 +53,11 @@ export const reports = {
       other:
         '%{count} points have no recorded rally and count only in the score.',
     },
+    removedPoints: {
+      one: 'The score was lowered by 1 point. A rally entered by mistake counts until you delete it in the Rally Log.',
+      other:
+        'The score was lowered by %{count} points. A rally entered by mistake counts until you delete it in the Rally Log.',
+    },
     unrecordedSets: {
       one: '1 set was not recorded and is left out of per-set rates.',
       other:
@@ -200,6 +205,7 @@ export const reports = {
     unknown: 'Cause not recorded',
     unrecorded: 'Rally not recorded',
     penalty: 'Penalties',
+    removed: 'Taken off the score',
   },
   court: {
     halves: {us: 'Our half', them: 'Their half'},

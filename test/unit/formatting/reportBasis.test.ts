@@ -45,6 +45,21 @@ describe('listRecordingGaps', () => {
     ]);
   });
 
+  test('counts a point moved from one team to the other', () => {
+    const recorder = playEvents(startTestMatch(), 'ace');
+    recorder.dispatch({
+      type: 'adjustScore',
+      usScore: 0,
+      themScore: 1,
+      servingTeam: 'them',
+      rotation: 1,
+    });
+    expect(listRecordingGaps(buildTestReport(recorder))).toEqual([
+      expect.stringContaining('1 point has no recorded rally'),
+      expect.stringContaining('lowered by 1 point'),
+    ]);
+  });
+
   test('reports an unrecorded set without also counting its points', () => {
     const recorder = playToScore(startTestMatch(), 25, 0);
     recorder.dispatch({

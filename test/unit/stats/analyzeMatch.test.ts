@@ -1,6 +1,7 @@
 import {
   buildTestReport,
   getPlayerCounts,
+  playEvents,
   playToScore,
   startNextSet,
   startTestMatch,
@@ -30,5 +31,16 @@ describe('sets played', () => {
 
   test('include the set in progress before its first rally', () => {
     expect(buildTestReport(startSecondSet()).boxScore.total.setsPlayed).toBe(2);
+  });
+});
+
+test('a lowered score is counted apart from points without a rally', () => {
+  const recorder = playEvents(startTestMatch(), 'ace', 'ace', 'ace');
+  recorder.dispatch(adjustScore(1, 0));
+  recorder.dispatch(adjustScore(5, 0));
+  expect(buildTestReport(recorder).totals.points.us).toMatchObject({
+    ace: 3,
+    removed: -2,
+    unrecorded: 4,
   });
 });
