@@ -26,17 +26,30 @@ const FIELDS: Record<string, (counts: PlayerCounts) => number> = {
   DigsErrors: counts => counts.digErrors,
 };
 
+/** Endings do not show these. MaxPreps takes a number as true, and leaves an absent field as it is. */
+const IN_PLAY_FIELD_NAMES = [
+  'AttacksAttempts',
+  'ServingReceivedSuccess',
+  'BallHandlingAttempt',
+  'Digs',
+];
+
 /** Without a `supplierId` the header is the first line. The format has no Team row. */
 export function writeMaxPreps(
-  {boxScore}: Report,
+  {boxScore, totals}: Report,
   supplierId: string = '',
 ): string {
+  const hasOnlyEndings =
+    totals.rallyCount > 0 && totals.endingOnlyRallyCount === totals.rallyCount;
+  const fields = Object.entries(FIELDS).filter(
+    ([name]) => !(hasOnlyEndings && IN_PLAY_FIELD_NAMES.includes(name)),
+  );
   const table = Papa.unparse(
     [
-      ['Jersey', ...Object.keys(FIELDS)],
+      ['Jersey', ...fields.map(([name]) => name)],
       ...boxScore.rows.map(({player, counts}) => [
         player.jersey,
-        ...Object.values(FIELDS).map(getValue => getValue(counts)),
+        ...fields.map(([, getValue]) => getValue(counts)),
       ]),
     ],
     {delimiter: '|'},

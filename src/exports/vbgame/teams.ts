@@ -9,7 +9,7 @@ import {
   countPlayerBlocks,
   countPoints,
   countTeamBlocks,
-  getHittingEfficiency,
+  getAttackEfficiency,
 } from 'stats/ratios';
 import {sumPlayerCounts} from 'stats/sum';
 
@@ -24,9 +24,10 @@ export function formatFullName({name, jersey}: Player): string {
   return name || `#${jersey}`;
 }
 
+/** The format defines `pct` by the other three attributes, so it includes endings-only rallies. */
 function buildAttackAttributes(counts: PlayerCounts): object {
   const {kills, errors, attempts} = counts.attack;
-  const efficiency = getHittingEfficiency(counts);
+  const efficiency = getAttackEfficiency(counts.attack);
   return {
     k: kills,
     e: errors,

@@ -50,6 +50,16 @@ describe('MaxPreps', () => {
     expect(writeMaxPreps(report)).toMatch(/^Jersey(\|[A-Za-z]+){18}\r\n/);
   });
 
+  test('an endings-only match has no field for balls kept in play', () => {
+    const recorder = playEvents(
+      startTestMatch({match: {endingsOnly: true}}),
+      '12 kill',
+    );
+    expect(writeMaxPreps(buildTestReport(recorder))).not.toMatch(
+      /\|(AttacksAttempts|ServingReceivedSuccess|BallHandlingAttempt|Digs)\|/,
+    );
+  });
+
   test('a supplier id stands alone on line 1', () => {
     expect(writeMaxPreps(report, ' abc-123 ')).toMatch(/^abc-123\r\nJersey\|/);
   });

@@ -90,6 +90,20 @@ test.each([
   );
 });
 
+test('pct follows from k, e and ta in an endings-only match', () => {
+  const recorder = playEvents(
+    startTestMatch({match: {endingsOnly: true}}),
+    '12 kill',
+    '12 kill',
+    '12 blocked',
+  );
+  const ourTeam = listElements(
+    parseXml(writeVbgame(buildTestReport(recorder))),
+    'team',
+  )[1];
+  expect(listAttributes(ourTeam, 'attack', 'pct')[0]).toBe('.333');
+});
+
 test('names stay text', () => {
   expect(
     listAttributes(
