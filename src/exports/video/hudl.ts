@@ -77,11 +77,13 @@ function listScoreMoments({before, after}: Play, timeMs?: number): Moment[] {
 
 function listPlayMoments(play: Play, {playersById}: MatchSource): Moment[] {
   const {event, analysis} = play;
-  if (event.type !== 'rally' || analysis === null) {
+  // An untimed rally still moves the score, or every later score of its set would be wrong.
+  if (
+    event.type !== 'rally' ||
+    analysis === null ||
+    event.videoSeconds === null
+  ) {
     return listScoreMoments(play);
-  }
-  if (event.videoSeconds === null) {
-    return [];
   }
   const startMs = convertSecondsToMs(event.videoSeconds);
   const touches = splitIntoSkills(analysis.touches).filter(hasMoment);

@@ -34,6 +34,13 @@ function readMoments(source) {
   }));
 }
 
+function sumOurPoints(recorder) {
+  const ourPoints = readMoments(buildTestReport(recorder)).filter(
+    ({type, team}) => type === 'scoreAdjustment' && team === '1',
+  );
+  return sumValues(ourPoints.map(({amount}) => amount));
+}
+
 function readCues(source) {
   const {cues, errors} = new WebVTTParser().parse(
     writeWebVtt(source),
@@ -111,6 +118,12 @@ describe('Hudl moments', () => {
     ).toHaveLength(expectedCount);
   });
 
+  test('the score includes the rallies before the video started', () => {
+    const recorder = playEvents(startTestMatch(), 'ace', 'ace');
+    recorder.dispatch({type: 'startVideoClock'});
+    expect(sumOurPoints(playEvents(recorder, 'ace'))).toBe(3);
+  });
+
   test('a starting score and bare points add up to the score', () => {
     const {format} = report.matches[0].state.log.match;
     const recorder = playEvents(
@@ -123,10 +136,7 @@ describe('Hudl moments', () => {
       'ace',
     );
     recorder.dispatch({type: 'awardPoint', pointTo: 'us', cause: 'penalty'});
-    const ourPoints = readMoments(buildTestReport(recorder)).filter(
-      ({type, team}) => type === 'scoreAdjustment' && team === '1',
-    );
-    expect(sumValues(ourPoints.map(({amount}) => amount))).toBe(6);
+    expect(sumOurPoints(recorder)).toBe(6);
   });
 });
 
