@@ -1,11 +1,13 @@
 import type {SetState} from 'types/state';
 import {translate} from 'i18n';
+import {summarizeSet} from 'rules/selectors';
 import type {Report} from 'stats/report';
 
 import {formatMatchDate} from './dates';
 import {formatTeamName} from './names';
 import {formatScore} from './numbers';
 import {joinDetails} from './seasons';
+import {formatSetSummaries} from './setSummaries';
 
 /** The teams and date with the set scores on a second line, or the team, season and match count. */
 export function describeReportSubject({
@@ -23,13 +25,11 @@ export function describeReportSubject({
       translate('reports.basis.matches', {count: matches.length}),
     ]);
   }
-  const setScores = sets
-    .filter(({state}) => state.log.recorded)
-    .map(({state}) =>
-      scope === 'set'
-        ? formatSetScore(state)
-        : formatScore(state.current.usScore, state.current.themScore),
-    );
+  const setStates = sets.map(({state}) => state);
+  const setScores =
+    scope === 'set'
+      ? setStates.map(formatSetScore).join(', ')
+      : formatSetSummaries(setStates.map(summarizeSet));
   const heading = joinDetails([
     translate('reports.basis.teams', {
       team,
@@ -37,7 +37,7 @@ export function describeReportSubject({
     }),
     formatMatchDate(match.date),
   ]);
-  return `${heading}\n${setScores.join(', ')}`;
+  return `${heading}\n${setScores}`;
 }
 
 /** "Set 2: 25–20". */

@@ -1,4 +1,4 @@
-import type {MatchSummary} from 'types/match';
+import type {MatchSummary, SetSummary} from 'types/match';
 import type {Rally} from 'types/rally';
 import type {LogEntry, MatchState, RallyEntry, SetState} from 'types/state';
 
@@ -43,6 +43,10 @@ export function locateEvent(
     }
   }
   return null;
+}
+
+export function summarizeSet({current, winner}: SetState): SetSummary {
+  return {us: current.usScore, them: current.themScore, winner};
 }
 
 export function summarizeMatch({

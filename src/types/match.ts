@@ -81,6 +81,11 @@ export type MatchStatus = 'setup' | 'live' | 'final';
 export type MatchResult = 'win' | 'loss' | 'draw';
 export type TeamCounts = Record<Team, number>;
 
+/** A set's score and its winner, who after a forfeit need not lead. */
+export interface SetSummary extends TeamCounts {
+  winner: Team | null;
+}
+
 /** A match as a list shows it, readable without its events. */
 export interface MatchSummary extends Match {
   status: MatchStatus;

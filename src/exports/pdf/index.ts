@@ -5,6 +5,7 @@ import {formatScore} from 'formatting/numbers';
 import {describeReportBasis, listRecordingGaps} from 'formatting/reportBasis';
 import {describeRecord, describeRecordScope} from 'formatting/seasonReport';
 import {joinDetails} from 'formatting/seasons';
+import {formatSetSummaries} from 'formatting/setSummaries';
 import {buildBoxScoreTable} from 'formatting/tables/boxScoreTable';
 import {
   buildOpponentAttackTable,
@@ -25,6 +26,7 @@ import type {ReportRow} from 'formatting/tables/reportTable';
 import {buildRotationTable} from 'formatting/tables/rotationTable';
 import {translate} from 'i18n';
 import {getMatchResult} from 'rules/scoring';
+import {summarizeSet} from 'rules/selectors';
 import {BOX_SCORE_SUMMARY_IDS} from 'stats/boxScoreColumns';
 import type {Report} from 'stats/report';
 import {buildSeasonRecord} from 'stats/seasonRecord';
@@ -56,9 +58,7 @@ function describeMatchResult({status, setsWon, sets}: MatchState): string {
   );
   return joinDetails([
     `${result} ${formatScore(setsWon.us, setsWon.them)}`,
-    sets
-      .map(({current}) => formatScore(current.usScore, current.themScore))
-      .join(', '),
+    formatSetSummaries(sets.map(summarizeSet)),
   ]);
 }
 

@@ -1,6 +1,6 @@
 import {DOMParser} from '@xmldom/xmldom';
 
-import {writeReportHtml} from 'exports';
+import {getReportHeading, writeReportHtml} from 'exports';
 import {buildSeasonReport} from 'stats/report';
 
 import {
@@ -14,6 +14,7 @@ import {
   startTestMatch,
   TEST_ROSTER,
 } from '../../support/matches';
+import {playFinalMatch} from '../../support/seasonMatches';
 
 const report = buildSimulatedReport();
 const parseHtml = source =>
@@ -54,5 +55,12 @@ test.each([
 test.each(SPECIAL_NAMES)('the name %s stays text', name => {
   expect(listTexts(parseHtml(buildSpecialNamesReport()), 'th')).toContainEqual(
     expect.stringContaining(name),
+  );
+});
+
+test('a set with a winner and no score is not written as 0–0', () => {
+  const recorder = playFinalMatch({setWinners: ['us', 'them', 'us']});
+  expect(getReportHeading(buildTestReport(recorder)).result).toBe(
+    'Won 2–1 · 1–0, Lost, Won',
   );
 });

@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import type {MatchState, SetState} from 'types/state';
+import type {MatchState} from 'types/state';
 import {Text, type TextTone} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {formatScore} from 'formatting/numbers';
+import {formatSetSummary} from 'formatting/setSummaries';
 import {translate} from 'i18n';
 import {getMatchResult} from 'rules/scoring';
+import {summarizeSet} from 'rules/selectors';
 
 import {useStyles} from './styles';
 
@@ -15,7 +17,7 @@ const RESULT_TONES = {
   loss: 'accent',
   draw: 'warning',
 } as const;
-const SET_RESULTS = {us: 'win', them: 'loss'} as const;
+const SET_TONES = {us: RESULT_TONES.win, them: RESULT_TONES.loss};
 
 interface ScoreOptionProps {
   label: string;
@@ -58,16 +60,6 @@ function ScoreOption({
   );
 }
 
-/** A set of which only the winner is known shows "Won" or "Lost". */
-function formatSetResult({
-  current: {usScore, themScore},
-  winner,
-}: SetState): string {
-  return winner !== null && usScore + themScore === 0
-    ? translate(`volleyball.results.${SET_RESULTS[winner]}`)
-    : formatScore(usScore, themScore);
-}
-
 interface ScoreStripProps {
   state: MatchState;
   setIndex: number | undefined;
@@ -108,8 +100,8 @@ export function ScoreStrip({
             key={set.log.id}
             label={label}
             spokenLabel={label}
-            score={formatSetResult(set)}
-            tone={set.winner ? RESULT_TONES[SET_RESULTS[set.winner]] : 'normal'}
+            score={formatSetSummary(summarizeSet(set))}
+            tone={set.winner ? SET_TONES[set.winner] : 'normal'}
             selected={setIndex === index}
             onPress={() => onSelectSet(index)}
           />
