@@ -1,7 +1,7 @@
 import removeAccents from 'remove-accents';
 
-/** Keeps a name of three-byte characters within the 255-byte limit of phone file systems. */
-const MAX_PART_LENGTH = 30;
+/** Keeps three parts of three-byte characters within the 255-byte limit of phone file systems. */
+const MAX_PART_LENGTH = 26;
 
 function cleanPart(part: string): string {
   const text = Array.from(removeAccents(part))

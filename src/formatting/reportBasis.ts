@@ -6,6 +6,7 @@ import type {Report} from 'stats/report';
 import {formatMatchDate} from './dates';
 import {formatTeamName} from './names';
 import {formatScore} from './numbers';
+import {listSharedNames} from './seasonReport';
 import {joinDetails} from './seasons';
 import {formatSetSummaries} from './setSummaries';
 
@@ -22,6 +23,7 @@ export function describeReportSubject({
     return joinDetails([
       team,
       season.name,
+      ...listSharedNames(matches),
       translate('reports.basis.matches', {count: matches.length}),
     ]);
   }

@@ -1,6 +1,7 @@
 import {translate} from 'i18n';
+import type {AnalyzedMatch} from 'stats/analyzeMatch';
 import type {Leader} from 'stats/leaders';
-import type {SeasonFilter} from 'stats/seasonFilter';
+import {listDistinctNames, type SeasonFilter} from 'stats/seasonFilter';
 import type {SeasonRecord} from 'stats/seasonRecord';
 
 import {formatShortDate} from './dates';
@@ -41,6 +42,17 @@ export function describeRecordScope({scrimmageCount}: SeasonRecord): string {
       ? translate('seasonReport.record.scrimmages', {count: scrimmageCount})
       : '',
   ]);
+}
+
+/** The tournament and the opponent that all of `matches` share, which tell a filtered export from the whole season's. */
+export function listSharedNames(matches: readonly AnalyzedMatch[]): string[] {
+  return (['tournament', 'opponent'] as const).flatMap(field => {
+    const names = listDistinctNames(matches, field);
+    const isShared =
+      names.length === 1 &&
+      matches.every(({state}) => state.log.match[field] !== '');
+    return isShared ? names : [];
+  });
 }
 
 export function formatTournamentChoice(tournament: string): string {

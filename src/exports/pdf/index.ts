@@ -3,7 +3,11 @@ import {formatMatchDate} from 'formatting/dates';
 import {formatTeamName} from 'formatting/names';
 import {formatScore} from 'formatting/numbers';
 import {describeReportBasis, listRecordingGaps} from 'formatting/reportBasis';
-import {describeRecord, describeRecordScope} from 'formatting/seasonReport';
+import {
+  describeRecord,
+  describeRecordScope,
+  listSharedNames,
+} from 'formatting/seasonReport';
 import {joinDetails} from 'formatting/seasons';
 import {formatSetSummaries} from 'formatting/setSummaries';
 import {buildBoxScoreTable} from 'formatting/tables/boxScoreTable';
@@ -75,7 +79,7 @@ export function getReportHeading({
       match ? [formatMatchDate(match.state.log.match.date)] : [],
     );
     return {
-      title: joinDetails([team, season.name]),
+      title: joinDetails([team, season.name, ...listSharedNames(matches)]),
       result: describeRecord(record),
       details: joinDetails([
         [...new Set(dates)].join(' – '),

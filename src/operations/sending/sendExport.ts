@@ -1,6 +1,7 @@
 import type {TextFormatId} from 'exports';
 import {formatFileName} from 'formatting/fileNames';
 import {formatTeamName} from 'formatting/names';
+import {listSharedNames} from 'formatting/seasonReport';
 import {translate} from 'i18n';
 import {mapInTimeSlices} from 'operations/timeSlices';
 import type {Services} from 'services';
@@ -20,7 +21,7 @@ function listFileNameParts({scope, season, matches}: Report): string[] {
   const match = matches[0]?.state.log.match;
   const team = formatTeamName(season);
   return scope === 'season' || match === undefined
-    ? [team, season.name]
+    ? [team, season.name, ...listSharedNames(matches).slice(0, 1)]
     : [match.date, team, translate('sending.versus'), match.opponent];
 }
 

@@ -14,7 +14,7 @@ import {
   startTestMatch,
   TEST_ROSTER,
 } from '../../support/matches';
-import {playFinalMatch} from '../../support/seasonMatches';
+import {analyzeFinalMatch, playFinalMatch} from '../../support/seasonMatches';
 
 const report = buildSimulatedReport();
 const parseHtml = source =>
@@ -63,4 +63,22 @@ test('a set with a winner and no score is not written as 0–0', () => {
   expect(getReportHeading(buildTestReport(recorder)).result).toBe(
     'Won 2–1 · 1–0, Lost, Won',
   );
+});
+
+test.each([
+  [
+    [{opponent: 'Eastside'}, {opponent: 'eastside'}],
+    'Falcons · Fall · Eastside',
+  ],
+  [
+    [{tournament: 'Bell Cup'}, {tournament: 'Bell Cup', opponent: 'Riverton'}],
+    'Falcons · Fall · Bell Cup',
+  ],
+  [[{tournament: 'Bell Cup'}, {opponent: 'Riverton'}], 'Falcons · Fall'],
+])('a season report on %j is titled "%s"', (matchOptions, expectedTitle) => {
+  const seasonReport = buildSeasonReport(
+    TEST_ROSTER,
+    matchOptions.map(analyzeFinalMatch),
+  );
+  expect(getReportHeading(seasonReport).title).toBe(expectedTitle);
 });
