@@ -44,6 +44,7 @@ import {
   renderText,
 } from './html';
 import {STYLESHEET} from './stylesheet';
+import {buildTeamTotalsTable} from './teamTotalsTable';
 
 /** With more players than this, the first page needs tighter rows. */
 const MAX_REGULAR_ROW_COUNT = 14;
@@ -113,12 +114,15 @@ function renderFirstPage(report: Report): string {
     `<header>${renderText('h1', title)}${renderText('p', result, 'result')}${renderText('p', details)}</header>`,
     renderTable({...table, rows, footerRows: table.footerRows.map(widenRow)}),
     renderAbbreviations(table),
-    renderBlock(renderTable(buildPointsTable(report))),
+    renderColumns(
+      renderTable(buildTeamTotalsTable(report)),
+      renderTable(buildPointsTable(report)),
+    ),
     renderText(
       'p',
       joinDetails([
         describeReportBasis(report),
-        ...listRecordingGaps(report),
+        listRecordingGaps(report).join(' '),
         translate('exportFiles.pdf.credit'),
       ]),
       'note',
@@ -139,14 +143,15 @@ function renderSection(
 }
 
 function listOpponentParts(report: Report): string[] {
+  const errorTable = buildOpponentErrorTable(report);
   const comparisonTable = buildOpponentComparisonTable(report);
   return [
     renderColumns(
       renderCourtChart(report, 'them', 'attack', 'heatMap'),
       renderCourtChart(report, 'them', 'serve', 'heatMap'),
     ),
-    renderTable(buildOpponentErrorTable(report)) +
-      renderAbbreviations(buildOpponentErrorTable(report)),
+    renderTable({...errorTable, rowHeading: ''}) +
+      renderAbbreviations(errorTable),
     // A tagged number identifies a player only within one opposing team.
     comparisonTable.rows.length > 1
       ? renderTable(comparisonTable)

@@ -32,8 +32,9 @@ tbody tr:nth-child(even) { background: ${surround}; }
 tr.total { border-top: 1.5pt solid ${text}; }
 .total th, .total td { font-weight: bold; }
 td.detail { color: ${line}; font-size: 7pt; font-weight: normal; text-align: left; }
-.first-page th, .first-page td { padding: 4pt 2pt; }
-.dense th, .dense td { padding: 0.75pt 2pt; font-size: 8pt; }
+.first-page > table td { min-width: 17pt; padding-top: 3.5pt; padding-bottom: 3.5pt; }
+.dense h1 { font-size: 13pt; }
+.dense table th, .dense table td { padding: 0.5pt 2pt; font-size: 8pt; }
 .court svg { display: block; width: 100%; max-width: 186pt; height: 175pt; }
 .legend svg { width: 8pt; height: 8pt; vertical-align: -1pt; }
 .legend span { margin-right: 8pt; white-space: nowrap; }

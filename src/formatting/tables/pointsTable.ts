@@ -9,8 +9,18 @@ import {
   buildCell,
   buildTotalRow,
   type ReportCell,
+  type ReportColumn,
   type ReportTable,
 } from './reportTable';
+
+export function describeTeamColumn(team: Team): ReportColumn {
+  return {
+    id: team,
+    abbreviation: translate(`reports.pointColumns.${team}.abbreviation`),
+    name: translate(`reports.pointColumns.${team}.name`),
+    explanation: translate('reports.pointColumns.explanation'),
+  };
+}
 
 /** Each team's points by cause, ours first. A cause by which neither team scored has no row. */
 export function buildPointsTable({totals: {points}}: Report): ReportTable {
@@ -28,12 +38,7 @@ export function buildPointsTable({totals: {points}}: Report): ReportTable {
   return {
     title: translate('reports.tables.points'),
     rowHeading: translate('reports.rowHeadings.cause'),
-    columns: TEAMS.map(team => ({
-      id: team,
-      abbreviation: translate(`reports.pointColumns.${team}.abbreviation`),
-      name: translate(`reports.pointColumns.${team}.name`),
-      explanation: translate('reports.pointColumns.explanation'),
-    })),
+    columns: TEAMS.map(describeTeamColumn),
     rows: SCORE_PARTS.filter(cause =>
       TEAMS.some(team => points[team][cause] !== 0),
     ).map(cause => ({

@@ -8,6 +8,7 @@ export const exportFiles = {
   pdf: {
     inProgress: 'In progress',
     credit: 'Recorded with Rallybook',
+    teamTotals: 'Team totals',
     rotations: 'Rotations',
     ratings: 'Ratings',
     courtCharts: 'Court charts',

@@ -82,3 +82,14 @@ test.each([
   );
   expect(getReportHeading(seasonReport).title).toBe(expectedTitle);
 });
+
+test("the first page has both teams' attack attempts", () => {
+  const row = listElements(parseHtml(report), 'tr').find(({textContent}) =>
+    textContent.startsWith('Attack attempts'),
+  );
+  const {total, opponent} = report.boxScore;
+  expect(listTexts(row, 'td').map(Number)).toEqual([
+    total.attack.attempts,
+    opponent.attack.attempts,
+  ]);
+});
