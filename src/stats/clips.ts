@@ -30,6 +30,19 @@ export function listClips(sets: readonly AnalyzedSet[]): Clip[] {
     .sort((left, right) => left.startMs - right.startMs);
 }
 
+/** The first set that starts before an earlier set's last rally, which one video cannot hold. */
+export function findOverlappingSet(
+  sets: readonly AnalyzedSet[],
+): AnalyzedSet | undefined {
+  return sets.find((set, index) => {
+    const [firstClip] = listClips([set]);
+    const previousClip = listClips(sets.slice(0, index)).at(-1);
+    return (
+      firstClip && previousClip && firstClip.startMs < previousClip.startMs
+    );
+  });
+}
+
 /** The rallies that can be lined up with a video. One inserted afterwards has no time of day. */
 export function listTappedRallies({rallies}: AnalyzedSet): AnalyzedRally[] {
   return rallies.filter(({entry}) => entry.event.startedAt !== null);

@@ -78,6 +78,21 @@ test('a match is lined up with its video afterwards', async ({page}) => {
   expect((await readXmlTexts(page, text, 'start'))[0]).toBe('125.0');
 });
 
+test('a set lined up before the end of the previous set is flagged', async ({
+  page,
+}) => {
+  await openLiveMatch(page, 'midmatch');
+  await openMatchExport(page);
+  for (const setNumber of ['1', '2']) {
+    await pressButtons(page, 'Line up with video');
+    await page.getByRole('radio', {name: setNumber}).click();
+    await page.getByRole('textbox', {name: 'Seconds'}).fill('5');
+    await page.getByRole('switch', {name: 'This set only'}).click();
+    await pressButtons(page, 'Line up');
+  }
+  await expect(page.getByText(/^Set 2 starts before/)).toBeVisible();
+});
+
 test('the supplier ID is remembered', async ({page}) => {
   await openLiveMatch(page);
   await openMatchExport(page);
@@ -118,7 +133,7 @@ test.describe('on a Tuesday evening in Los Angeles', () => {
     await openLiveMatch(page);
     await openMatchExport(page);
     await expect(
-      getVisibleText(page, 'Falcons vs Eastside · Tue, Sep 1, 2026'),
+      getVisibleText(page, 'Eastside · Tue, Sep 1, 2026'),
     ).toBeVisible();
     const {fileName, text} = await downloadChoice(page, 'Share PDF');
     expect(fileName).toMatch(/^2026-09-01-Falcons-vs-Eastside/);

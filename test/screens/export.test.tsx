@@ -102,3 +102,7 @@ test('it says how many rallies have no time code', () => {
     screen.getByText('2 of 3 rallies have no time code and are left out.'),
   ).toBeOnTheScreen();
 });
+
+test('it says that the match is not finished', () => {
+  expect(screen.getByText(/^This match is not finished/)).toBeOnTheScreen();
+});

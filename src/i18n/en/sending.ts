@@ -68,6 +68,14 @@ export const sending = {
     title: 'Nothing to export yet',
     hint: 'A season export covers finished matches. Finish one, or open a live match and export that.',
   },
+  unfinished: 'This match is not finished. The files hold its rallies so far.',
+  endingsOnly: {
+    one: '1 rally has only its ending, so its digs and other swings are missing from these files.',
+    other:
+      '%{count} rallies have only their ending, so their digs and other swings are missing from these files.',
+  },
+  overlappingSet:
+    'Set %{number} starts before the previous set ends. These files need the whole match in one video: line set %{number} up again.',
   untimed: {
     all: 'No rally has a time code yet. Line the match up with its video to use these files.',
     some: {

@@ -9,7 +9,6 @@ import {Panel} from 'components/Panel';
 import {Screen} from 'components/Screen';
 import {TextField} from 'components/TextField';
 import {describeSaveFailure} from 'formatting/errors';
-import {describeReportSubject} from 'formatting/reportBasis';
 import {translate} from 'i18n';
 import type {PaperSizeId} from 'operations/sending/settings';
 import type {SceneNavigation} from 'scenes/routes';
@@ -21,6 +20,7 @@ import type {ExportViewModel} from './useExportViewModel';
 
 interface ExportScreenProps {
   report: Report;
+  subtitle: string;
   viewModel: ExportViewModel;
   /** Set when one match is exported, which adds the formats that cover one match only. */
   matchId?: string;
@@ -33,6 +33,7 @@ const PAPER_SIZE_IDS: PaperSizeId[] = ['letter', 'a4'];
 
 export function ExportScreen({
   report,
+  subtitle,
   viewModel,
   matchId,
   notice,
@@ -42,11 +43,12 @@ export function ExportScreen({
   const styles = useStyles();
   const navigation = useNavigation<SceneNavigation>();
   const {settings, settingsError, onChangeSettings} = viewModel;
+  const {endingOnlyRallyCount} = report.totals;
   const isMatch = matchId !== undefined;
   return (
     <Screen
       title={translate('sending.title')}
-      subtitle={describeReportSubject(report).split('\n')[0]}
+      subtitle={subtitle}
       onBack={navigation.goBack}
       dialog={dialog}>
       {notice}
@@ -72,6 +74,14 @@ export function ExportScreen({
           </Panel>
           {isMatch && (
             <Panel title={translate('sending.groups.services')}>
+              {endingOnlyRallyCount > 0 && (
+                <Notice
+                  tone="warning"
+                  message={translate('sending.endingsOnly', {
+                    count: endingOnlyRallyCount,
+                  })}
+                />
+              )}
               <ChoiceList
                 choiceIds={['maxPreps', 'vbgame']}
                 viewModel={viewModel}

@@ -4,10 +4,12 @@ import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {Panel} from 'components/Panel';
 import {useMatchState, type OpenMatch} from 'context/match';
+import {formatMatchDate} from 'formatting/dates';
+import {joinDetails} from 'formatting/seasons';
 import {translate} from 'i18n';
 import type {ExportSettings} from 'operations/sending/settings';
 import {analyzeMatch} from 'stats/analyzeMatch';
-import {listClips, listTappedRallies} from 'stats/clips';
+import {findOverlappingSet, listClips, listTappedRallies} from 'stats/clips';
 import {buildMatchReport} from 'stats/report';
 
 import {ChoiceList} from './ChoiceList';
@@ -31,13 +33,21 @@ export function MatchExport({
   const [alignment, setAlignment] = useState<'closed' | 'open' | 'done'>(
     'closed',
   );
+  const {id, opponent, date} = state.log.match;
   const total = report.totals.rallyCount;
   const timedCount = listClips(report.sets).length;
+  const overlappingSet = findOverlappingSet(report.sets);
   return (
     <ExportScreen
       report={report}
+      subtitle={joinDetails([opponent, formatMatchDate(date)])}
+      notice={
+        state.status !== 'final' && (
+          <Notice message={translate('sending.unfinished')} />
+        )
+      }
       viewModel={viewModel}
-      matchId={state.log.match.id}
+      matchId={id}
       dialog={
         alignment === 'open' && (
           <VideoAlignmentDialog
@@ -59,6 +69,14 @@ export function MatchExport({
               message={translate('sending.untimed.some', {
                 count: total - timedCount,
                 total,
+              })}
+            />
+          )}
+          {overlappingSet && (
+            <Notice
+              tone="warning"
+              message={translate('sending.overlappingSet', {
+                number: overlappingSet.state.log.index + 1,
               })}
             />
           )}

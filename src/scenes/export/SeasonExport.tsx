@@ -3,6 +3,8 @@ import {useMemo, type ReactElement} from 'react';
 
 import {EmptyState} from 'components/EmptyState';
 import {Screen} from 'components/Screen';
+import {listSharedNames} from 'formatting/seasonReport';
+import {joinDetails} from 'formatting/seasons';
 import {translate} from 'i18n';
 import type {AnalyzedMatches} from 'operations/seasonReport';
 import type {ExportSettings} from 'operations/sending/settings';
@@ -41,5 +43,15 @@ export function SeasonExport({
       </Screen>
     );
   }
-  return <ExportScreen report={report} viewModel={viewModel} notice={notice} />;
+  return (
+    <ExportScreen
+      report={report}
+      subtitle={joinDetails([
+        translate('reports.basis.matches', {count: matches.length}),
+        ...listSharedNames(matches),
+      ])}
+      viewModel={viewModel}
+      notice={notice}
+    />
+  );
 }
