@@ -4,6 +4,7 @@ import {SAMPLE_ROSTER} from '../../dev/sample/roster';
 import {buildBoxScoreTable} from '../../src/formatting/tables/boxScoreTable';
 import {BOX_SCORE_SUMMARY_IDS} from '../../src/stats/boxScoreColumns';
 import {expect, getVisibleText, pressButtons, test} from './support/app';
+import {executeSql, interceptDatabase} from './support/database';
 import {
   chooseFromMore,
   expectRotation,
@@ -122,11 +123,17 @@ test('acceptance 4: a side-out rotates us and credits the pass, the set and the 
 test('acceptance 11: a relaunch reopens Live with the same score and the open rally', async ({
   page,
 }) => {
+  await interceptDatabase(page);
   await openLiveMatch(page);
   await tapRallies(page, 'ace', 'ace', 'serve-error', 'opp 3');
-  // A scene reads only after the pending writes, so this proves that they are done.
-  await chooseFromMore(page, 'Reports');
-  await expect(page.getByRole('tab', {name: 'Box score'})).toBeVisible();
+  await expect
+    .poll(() =>
+      executeSql(
+        page,
+        "SELECT json_array_length(payload, '$.touches') AS touchCount FROM events WHERE seq = 3",
+      ),
+    )
+    .toEqual([{touchCount: 2}]);
   await page.goto('/');
   await expectScore(page, 2, 1);
   await expectTrail(page, ['Opp serve', '3 pass']);

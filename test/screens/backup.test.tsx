@@ -11,16 +11,13 @@ import {
 } from '../support/devices';
 import {renderApp} from '../support/renderApp';
 
-const WAIT_OPTIONS = {timeout: 20_000};
 const REMINDER_TEXT = '1 finished match is not backed up';
 
-const findText = text => screen.findByText(text, {}, WAIT_OPTIONS);
+const findText = text => screen.findByText(text);
 
 async function pressButtons(...names) {
   for (const name of names) {
-    fireEvent.press(
-      await screen.findByRole('button', {name, disabled: false}, WAIT_OPTIONS),
-    );
+    fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
   }
 }
 

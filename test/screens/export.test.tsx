@@ -4,17 +4,15 @@ import {playEvents, startTestMatch} from '../support/matches';
 import {createSeededRuntime} from '../support/memoryRepository';
 import {renderApp} from '../support/renderApp';
 
-const WAIT_OPTIONS = {timeout: 30000};
 const PDF_FILE = expect.objectContaining({
   fileName: '2026-09-01-Falcons-vs-A-M-16-Black-report.pdf',
 });
 
 const pressLabel = async label =>
-  fireEvent.press(await screen.findByLabelText(label, {}, WAIT_OPTIONS));
-const pressText = async text =>
-  fireEvent.press(await screen.findByText(text, {}, WAIT_OPTIONS));
+  fireEvent.press(await screen.findByLabelText(label));
+const pressText = async text => fireEvent.press(await screen.findByText(text));
 const expectCall = (mock, argument) =>
-  waitFor(() => expect(mock).toHaveBeenCalledWith(argument), WAIT_OPTIONS);
+  waitFor(() => expect(mock).toHaveBeenCalledWith(argument));
 
 let services;
 
@@ -31,10 +29,8 @@ beforeEach(async () => {
   services = renderApp(repository);
   await pressLabel('More');
   await pressText('Reports');
-  fireEvent.press(
-    await screen.findByRole('button', {name: 'Export'}, WAIT_OPTIONS),
-  );
-  await screen.findByText('PDF report', {}, WAIT_OPTIONS);
+  fireEvent.press(await screen.findByRole('button', {name: 'Export'}));
+  await screen.findByText('PDF report');
 });
 
 test('E-mail PDF drafts a message with the report attached', async () => {
@@ -51,11 +47,7 @@ test('E-mail PDF drafts a message with the report attached', async () => {
 test('with no mail account, Share is one tap away', async () => {
   services.fileSender.composeMail.mockResolvedValue('noMailAccount');
   await pressLabel('E-mail PDF');
-  await screen.findByText(
-    'No mail account; use Share instead',
-    {},
-    WAIT_OPTIONS,
-  );
+  await screen.findByText('No mail account; use Share instead');
   await pressText('Share');
   await expectCall(services.fileSender.shareFile, PDF_FILE);
 });
@@ -76,11 +68,7 @@ test('a failure names its cause', async () => {
   );
   await pressLabel('MaxPreps');
   expect(
-    await screen.findByText(
-      'MaxPreps did not work: No space left on device',
-      {},
-      WAIT_OPTIONS,
-    ),
+    await screen.findByText('MaxPreps did not work: No space left on device'),
   ).toBeOnTheScreen();
 });
 

@@ -1,4 +1,3 @@
-import {expect, jest, test} from '@jest/globals';
 import {screen} from '@testing-library/react-native';
 
 import {getPlayerId, TEST_PLAYERS, TEST_SEASON} from '../support/matches';

@@ -1,4 +1,3 @@
-import {describe, expect, jest, test} from '@jest/globals';
 import {screen} from '@testing-library/react-native';
 
 import {TEST_PLAYERS} from '../support/matches';

@@ -7,9 +7,7 @@ import {createSeededRuntime} from '../support/memoryRepository';
 import {renderApp} from '../support/renderApp';
 import {listAttackRallies, playFinalMatch} from '../support/seasonMatches';
 
-const WAIT_OPTIONS = {timeout: 20000};
-
-const findText = text => screen.findByText(text, {}, WAIT_OPTIONS);
+const findText = text => screen.findByText(text);
 
 async function pressText(...texts) {
   for (const text of texts) {
@@ -94,7 +92,7 @@ describe('the season report', () => {
       ),
     );
     await pressText('Filter', 'No scrimmages', 'Show 2 matches', 'Export');
-    await screen.findAllByText(/PDF/, {}, WAIT_OPTIONS);
+    await screen.findAllByText(/PDF/);
     expect(screen.getByText(/2 final matches/)).toBeOnTheScreen();
   });
 
@@ -132,8 +130,7 @@ describe('the player page', () => {
         date: '2026-09-08',
       }),
     );
-    const {option} = (await screen.findByTestId('chart-view', {}, WAIT_OPTIONS))
-      .props;
+    const {option} = (await screen.findByTestId('chart-view')).props;
     expect(JSON.parse(JSON.stringify(option))).toStrictEqual(option);
     expect(option.series).toMatchObject([
       {type: 'bar', data: [{value: 3}, {value: 1}]},

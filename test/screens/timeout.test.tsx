@@ -6,7 +6,7 @@ import {renderApp} from '../support/renderApp';
 
 async function pressButtons(...names) {
   for (const name of names) {
-    const button = await screen.findByRole('button', {name}, {timeout: 20000});
+    const button = await screen.findByRole('button', {name});
     await act(async () => fireEvent.press(button));
   }
 }
@@ -17,7 +17,7 @@ async function openTimeoutCard(...events) {
   const {repository} = await createSeededRuntime({recorders: [recorder]});
   renderApp(repository);
   await pressButtons('Timeout');
-  await screen.findByTestId('fact-card', {}, {timeout: 20000});
+  await screen.findByTestId('fact-card');
   return async () => {
     const log = await repository.loadMatchLog(recorder.getState().log.match.id);
     return log.sets[0].events

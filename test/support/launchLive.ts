@@ -4,8 +4,6 @@ import {startTestMatch, TEST_PLAYERS} from './matches';
 import {createSeededRuntime} from './memoryRepository';
 import {renderApp} from './renderApp';
 
-const SCENE_TIMEOUT = {timeout: 20000};
-
 export function pressByRole(role, ...names) {
   names.forEach(name => fireEvent.press(screen.getByRole(role, {name})));
 }
@@ -21,7 +19,7 @@ export async function launchLive(
     players,
   });
   const services = renderApp({...repository, ...repositoryOverrides});
-  await screen.findByTestId('score-us', {}, SCENE_TIMEOUT);
+  await screen.findByTestId('score-us');
   const matchId = recorder.getState().log.match.id;
   const loadEvents = async () =>
     (await repository.loadMatchLog(matchId)).sets.at(-1).events;
@@ -31,5 +29,5 @@ export async function launchLive(
 /** Presses `buttonNames` on Live and waits for the scene that shows `expectedText`. */
 export async function openSceneFromLive(buttonNames, expectedText) {
   pressByRole('button', ...buttonNames);
-  await screen.findByText(expectedText, {}, SCENE_TIMEOUT);
+  await screen.findByText(expectedText);
 }

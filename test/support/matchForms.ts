@@ -1,17 +1,8 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 
 import {foldMatch} from 'rules/foldMatch';
 
 import {TEST_SEASON} from './matches';
-
-// A scene's modules load when it is first shown.
-configure({asyncUtilTimeout: 20000});
 
 export async function pressButtons(...names) {
   for (const name of names) {

@@ -1,12 +1,9 @@
-import {jest} from '@jest/globals';
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 
 import {foldMatch} from 'rules/foldMatch';
 
 import {createSeededRuntime} from './memoryRepository';
 import {renderApp} from './renderApp';
-
-const SCENE_LOAD_OPTIONS = {timeout: 30000};
 
 export const getButton = name => screen.getByRole('button', {name});
 
@@ -36,7 +33,7 @@ export async function launchLiveMatch(recorder) {
   // FlatList renders rows on a timer, which would otherwise fire outside act().
   jest.useFakeTimers();
   renderApp(repository);
-  await screen.findByLabelText('More', {}, SCENE_LOAD_OPTIONS);
+  await screen.findByLabelText('More');
   const matchId = recorder.getState().log.match.id;
   return async () => foldMatch(await repository.loadMatchLog(matchId));
 }
@@ -44,11 +41,11 @@ export async function launchLiveMatch(recorder) {
 export async function openRallyLog(recorder) {
   const loadState = await launchLiveMatch(recorder);
   await pressButtons('More', 'Rally Log');
-  await screen.findByTestId('log-list', {}, SCENE_LOAD_OPTIONS);
+  await screen.findByTestId('log-list');
   return loadState;
 }
 
 export async function openRally(rallyNumber) {
   fireEvent.press(getRallyRow(rallyNumber));
-  await screen.findByText('Touches', {}, SCENE_LOAD_OPTIONS);
+  await screen.findByText('Touches');
 }

@@ -1,8 +1,8 @@
-import {jest} from '@jest/globals';
 import {render} from '@testing-library/react-native';
 import {TextInput, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import './configureScreenTests';
 import {App} from '../../App';
 import {createSimulatedEnvironment} from '../../dev/simulatedEnvironment';
 
@@ -19,7 +19,7 @@ const createCachedFile = (fileName, mimeType) => ({
 
 let launchCount = 0;
 
-export function createTestServices(repository) {
+function createTestServices(repository) {
   return {
     ...createSimulatedEnvironment(`launch${(launchCount += 1)}`),
     storage: {

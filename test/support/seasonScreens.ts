@@ -1,16 +1,8 @@
-import {
-  configure,
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {playToScore, startNextSet, startTestMatch} from './matches';
 import {createSeededRuntime} from './memoryRepository';
 import {renderApp} from './renderApp';
-
-// The first render of a scene also transforms its modules, which exceeds the default timeout of 1 s.
-configure({asyncUtilTimeout: 20_000});
 
 export async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, {name}));

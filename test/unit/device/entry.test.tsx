@@ -3,6 +3,7 @@ import {connectSqlite} from '../../support/nativeModules';
 import {render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
 
+import '../../support/configureScreenTests';
 import {openMemoryDatabase} from '../../../dev/node/memoryDatabase';
 
 jest.mock(
@@ -20,7 +21,5 @@ test('the registered component launches to Home on the device services', async (
   render(<DeviceApp />);
 
   expect(appName).toBe('Rallybook');
-  expect(
-    await screen.findByText('Create your first season', {}, {timeout: 30_000}),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Create your first season')).toBeOnTheScreen();
 });

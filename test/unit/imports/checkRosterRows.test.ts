@@ -1,5 +1,3 @@
-import {expect, test} from '@jest/globals';
-
 import {TEST_PLAYERS} from '../../support/matches';
 import {previewRoster} from '../../support/rosterText';
 

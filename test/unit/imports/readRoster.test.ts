@@ -1,5 +1,3 @@
-import {describe, expect, jest, test} from '@jest/globals';
-
 import {parsePositions} from 'imports/roster/positions';
 import {
   MAX_ROSTER_BYTES,

@@ -1,5 +1,3 @@
-import {expect, test} from '@jest/globals';
-
 import {createPlayerSchema} from 'validation/player';
 
 const TESS = {number: 7, name: 'Tess Novak', active: true};

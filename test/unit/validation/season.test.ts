@@ -1,5 +1,3 @@
-import {expect, test} from '@jest/globals';
-
 import {seasonFormSchema} from 'validation/season';
 
 const parseSeason = values =>
