@@ -1,23 +1,11 @@
 import type {MatchLog} from 'types/match';
-import type {MatchChange, Repository} from 'repositories';
+import type {Repository} from 'repositories';
 import {foldMatch} from 'rules/foldMatch';
 
 import type {ActionEnvironment} from './actions/types';
-import {MatchRecorder, type ChangeCause} from './MatchRecorder';
+import {MatchRecorder} from './MatchRecorder';
+import {createMatchWriter} from './matchWriter';
 import type {WriteQueue} from './WriteQueue';
-
-function storeChange(
-  repository: Repository,
-  change: MatchChange,
-  cause: ChangeCause,
-): Promise<void> {
-  if (cause === 'undo') {
-    return repository.undoLast(change);
-  }
-  return cause === 'recordTouch' || cause === 'recordOutcome'
-    ? repository.saveRally(change)
-    : repository.saveMatch(change);
-}
 
 /** Hands every screen the same recorder for a match, so that no two copies of it diverge. */
 export class RecorderRegistry {
@@ -63,15 +51,14 @@ export class RecorderRegistry {
 
   private createRecorder(log: MatchLog): MatchRecorder {
     const generation = this.generations.get(log.match.id);
+    const writeChange = createMatchWriter(this.repository, this.writeQueue);
     return new MatchRecorder(
       foldMatch(log),
       this.environment,
       (change, cause) => {
         // A scene can briefly outlive its match, and its changes are relative to a log that is no longer stored.
         if (generation === this.generations.get(log.match.id)) {
-          this.writeQueue.enqueue(() =>
-            storeChange(this.repository, change, cause),
-          );
+          writeChange(change, cause);
         }
       },
     );

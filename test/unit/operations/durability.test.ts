@@ -175,3 +175,14 @@ describe('the stored log folds to the state in memory', () => {
       await expectStoredState(device, recorder);
     }));
 });
+
+test('actions that outrun the disk are stored by one write', async () => {
+  const device = await createSeasonDevice();
+  const recorder = await device.recorders.openRecorder(await addMatch(device));
+  device.database.injectFaults(index => (index > 0 ? 'rollback' : null));
+
+  STEPS.forEach(playStep => playStep(recorder));
+  await device.writeQueue.flushOrThrow();
+
+  await expectStoredState(device, recorder);
+});
