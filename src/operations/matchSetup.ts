@@ -1,9 +1,10 @@
-import type {Match, MatchRules} from 'types/match';
+import type {Match, MatchLog, MatchRules} from 'types/match';
 import type {Player} from 'types/player';
 import type {Refusal} from 'types/refusal';
 import type {Season} from 'types/season';
 import type {SetSetup} from 'types/set';
 import type {MatchState} from 'types/state';
+import {UnreadableMatchError} from 'repositories/errors';
 import {foldSet} from 'rules/foldSet';
 import type {LateStart} from 'rules/lateStart';
 import {
@@ -85,14 +86,29 @@ async function proposeDetails(
   };
 }
 
+/** A damaged earlier match must not block a new one. */
+async function loadReadableLog(
+  {repository}: Runtime,
+  matchId: string,
+): Promise<MatchLog | undefined> {
+  try {
+    return await repository.loadMatchLog(matchId);
+  } catch (error) {
+    if (error instanceof UnreadableMatchError) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
 /** Takes the first recorded set's players, since later sets often rest the starters. */
 async function proposeLineup(
-  {repository}: Runtime,
+  runtime: Runtime,
   players: readonly Player[],
   lastMatch: Match | undefined,
 ): Promise<LineupDraft> {
   const defaults = createLineupDraft(players);
-  const log = lastMatch && (await repository.loadMatchLog(lastMatch.id));
+  const log = lastMatch && (await loadReadableLog(runtime, lastMatch.id));
   const firstSet = log?.sets.find(({recorded}) => recorded);
   if (log === undefined || firstSet === undefined) {
     return defaults;
@@ -113,10 +129,12 @@ export async function proposeMatch(
 ): Promise<MatchProposal> {
   const {season, players} = await loadSeasonRoster(runtime, seasonId);
   const activePlayers = players.filter(({active}) => active);
-  const earlierMatches = (await runtime.repository.listMatches(seasonId)).sort(
-    (first, second) =>
-      Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
+  const earlierMatches = (await runtime.repository.listMatches(seasonId))
+    .filter(({isUnreadable}) => !isUnreadable)
+    .sort(
+      (first, second) =>
+        Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    );
   const [details, lineup] = await Promise.all([
     proposeDetails(runtime, season, earlierMatches[0]),
     proposeLineup(runtime, activePlayers, earlierMatches[0]),

@@ -3,6 +3,7 @@ import {DEFAULT_FORMAT, RULE_PRESETS} from 'rules/presets';
 import {summarizeMatch} from 'rules/selectors';
 import {analyzeMatch} from 'stats/analyzeMatch';
 
+import {openMemoryDatabase} from '../../../dev/node/memoryDatabase';
 import {
   getPlayerId,
   TEST_PLAYERS,
@@ -152,4 +153,13 @@ test('a start after the deciding set’s side change is on the chosen side', asy
     },
   });
   expect(state.sets[2].current.ourSide).toBe('right');
+});
+
+test('a damaged last match does not block the next one', async () => {
+  const database = await openMemoryDatabase();
+  runtime = await createSeededRuntime({database});
+  await addMatch({details: {bestOf: 5}});
+  await database.execute("UPDATE sets SET details = '{'");
+
+  expect((await loadProposal()).details.bestOf).toBe(5);
 });
