@@ -1,8 +1,10 @@
 import {colors} from 'configuration/colors';
 import {createStylesHook, radii, spacing} from 'theme';
 
+const WIDE_SIDE_WIDTH = 170;
+
 export const useStyles = createStylesHook(
-  ({headerHeight, buttonHeight, isTablet}) => ({
+  ({headerHeight, buttonHeight, isTablet, isWide}) => ({
     bar: {
       minHeight: headerHeight,
       flexDirection: 'row',
@@ -16,7 +18,8 @@ export const useStyles = createStylesHook(
       boxShadow: `0 ${isTablet ? 4 : 2}px ${isTablet ? 20 : 12}px ${colors.glow}`,
       zIndex: 1,
     },
-    side: {flexGrow: 1, flexShrink: 0},
+    // Equal sides center the title on the bar; a narrow window gives the title that room instead.
+    side: {flexGrow: 1, flexShrink: 0, minWidth: isWide ? WIDE_SIDE_WIDTH : 0},
     actions: {
       alignSelf: 'flex-end',
       flexDirection: 'row',
