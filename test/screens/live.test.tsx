@@ -6,7 +6,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
-import {launchLive} from '../support/launchLive';
+import {launchLive, pressByRole} from '../support/launchLive';
 import {
   playEvents,
   playToScore,
@@ -58,6 +58,30 @@ test('the outcomes are visibly disabled straight after a rally', async () => {
   await launchLive();
   pressPads('Ace');
   expect(screen.getByLabelText('Kill')).toBeDisabled();
+});
+
+test('the outcomes are disabled straight after a dialog closes', async () => {
+  await launchLive();
+  pressByRole('button', 'More', 'Close');
+  expect(screen.getByLabelText('Opponent Point')).toBeDisabled();
+});
+
+test('a point without a rally closes the rating of the rally before it', async () => {
+  await launchLive(playEvents(startTestMatch(), '5 opp opp-point'));
+  pressByRole('button', 'More', 'Point us');
+  expect(screen.getByLabelText('Pass rating 0')).toBeDisabled();
+});
+
+test('a stray tap is removed from the last rally', async () => {
+  await launchLive(playEvents(startTestMatch(), '5 opp 3 5 12 12 kill'));
+  pressByRole('button', '12 block', 'Remove touch');
+  expect(screen.getByText('Kill by 12 Ortiz, assist 5 Lund')).toBeOnTheScreen();
+});
+
+test('removing the only tap of an open rally removes the rally', async () => {
+  const {loadEvents} = await launchLive(playEvents(startTestMatch(), '5'));
+  pressByRole('button', '5 serve', 'Remove touch');
+  await waitFor(async () => expect(await loadEvents()).toEqual([]));
 });
 
 test('a reception error asks for no rating', async () => {

@@ -65,7 +65,7 @@ export const live = {
     updateMatch: 'change to the match',
     replaceEvent: 'correction',
     insertEvent: 'insertion in the Rally Log',
-    deleteEvent: 'deletion in the Rally Log',
+    deleteEvent: 'deletion',
     correctSetSetup: 'change to line-up or side',
     rerotateSet: 're-rotation',
     loggedStep: 'last step',
@@ -137,6 +137,7 @@ export const live = {
   touchEditor: {
     touches: 'Touch to correct',
     done: 'Done',
+    remove: 'Remove touch',
     taggedBefore: 'Tagged before',
   },
 };

@@ -59,12 +59,16 @@ export function useLiveViewModel(openMatch: OpenMatch): LiveViewModel {
     isFocused && dialog === null ? () => setDialog({name: 'leave'}) : null,
   );
 
+  const board = useBoardViewModel(openMatch, {onCommand, onEditTouch});
   return {
-    board: useBoardViewModel(openMatch, {onCommand, onEditTouch}),
+    board,
     dialog,
     onOpenScene,
     onOpenDialog: name => setDialog({name}),
-    onClose: () => setDialog(null),
+    onClose() {
+      setDialog(null);
+      board.controller.lockOutcomes();
+    },
     onLeave: navigation.goBack,
     onEditLineup() {
       setDialog(null);

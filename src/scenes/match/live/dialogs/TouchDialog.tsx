@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import {Button} from 'components/Button';
 import {ChoiceGroup} from 'components/ChoiceGroup';
 import {Dialog} from 'components/Dialog';
 import {describeRally} from 'formatting/rallies';
@@ -22,9 +23,16 @@ export function TouchDialog({
   onClose,
 }: TouchDialogProps): ReactElement {
   const {playersById, onEditTouch} = useBoard();
-  const {rally, analysis, playerIds, taggedNumbers, onChangeTouch} =
-    useTouchDialogViewModel(targetIndex);
+  const {
+    rally,
+    analysis,
+    playerIds,
+    taggedNumbers,
+    onChangeTouch,
+    onRemoveTouch,
+  } = useTouchDialogViewModel(targetIndex);
   const touch = analysis.touches[targetIndex];
+  const touchIndex = touch?.touchIndex ?? null;
   const tagAndClose = (opponentNumber: number): void => {
     onChangeTouch({opponentNumber});
     onClose();
@@ -33,7 +41,19 @@ export function TouchDialog({
     <Dialog
       title={describeRally(rally, analysis, playersById)}
       dismissLabel={translate('live.touchEditor.done')}
-      onDismiss={onClose}>
+      onDismiss={onClose}
+      actions={
+        touchIndex !== null && (
+          <Button
+            tone="mauve"
+            label={translate('live.touchEditor.remove')}
+            onPress={() => {
+              onRemoveTouch(touchIndex);
+              onClose();
+            }}
+          />
+        )
+      }>
       <ChoiceGroup
         label={translate('live.touchEditor.touches')}
         options={analysis.touches.map((other, index) => ({

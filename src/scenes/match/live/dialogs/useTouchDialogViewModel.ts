@@ -8,6 +8,7 @@ import {useMatchState} from 'context/match';
 import {listAvailablePlayerIds} from 'rules/availablePlayers';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import type {TouchChanges} from 'rules/rally/annotations';
+import {removeTouch} from 'rules/rally/editing';
 import {findLatestRallyEntry} from 'rules/selectors';
 import {useBoard} from 'scenes/match/live/board/context';
 import {getLastSet} from 'scenes/match/live/model/liveView';
@@ -22,6 +23,7 @@ interface TouchDialogViewModel extends EditedRally {
   /** Opponent numbers tagged earlier in this match. */
   taggedNumbers: number[];
   onChangeTouch: (changes: TouchChanges) => void;
+  onRemoveTouch: (touchIndex: number) => void;
 }
 
 function listTaggedNumbers({sets}: MatchLog): number[] {
@@ -56,6 +58,14 @@ export function useTouchDialogViewModel(
   return {
     ...editedRally,
     taggedNumbers,
+    onRemoveTouch(touchIndex) {
+      const rally = removeTouch(editedRally.rally, touchIndex);
+      controller.dispatch(
+        rally.outcome === null && rally.touches.length === 0
+          ? {type: 'deleteEvent', eventId: rally.id}
+          : {type: 'replaceEvent', event: rally},
+      );
+    },
     onChangeTouch(changes) {
       const touchIndex =
         editedRally.analysis.touches[targetIndex]?.touchIndex ?? null;

@@ -49,10 +49,7 @@ export class LiveController extends Store<LiveView> {
       return;
     }
     this.haptics.confirmOutcome();
-    this.outcomeLockTimer = setTimeout(() => {
-      this.unlockOutcomes();
-      this.publishView();
-    }, OUTCOME_LOCK_MS);
+    this.startOutcomeLock();
     this.applyAction({type: 'recordOutcome', outcome});
   };
 
@@ -68,6 +65,20 @@ export class LiveController extends Store<LiveView> {
           }),
     );
   };
+
+  /** For a dialog that closes: a bounce on its button would land on the outcome below. */
+  lockOutcomes(): void {
+    this.startOutcomeLock();
+    this.publishView(this.getState().statusText);
+  }
+
+  private startOutcomeLock(): void {
+    this.unlockOutcomes();
+    this.outcomeLockTimer = setTimeout(() => {
+      this.unlockOutcomes();
+      this.publishView(this.getState().statusText);
+    }, OUTCOME_LOCK_MS);
+  }
 
   private applyAction(action: MatchAction): void {
     const refusal = this.recorder.dispatch(action);

@@ -6,6 +6,7 @@ import {listAvailableLiberoIds} from 'rules/availablePlayers';
 import {findReplacedPlayerId, getServerId} from 'rules/libero';
 import {isOutcomePossible} from 'rules/outcomes';
 import {analyzeRally, getRallyContext} from 'rules/rally/analyzeRally';
+import {hasSameScore} from 'rules/sameScore';
 import {getMatchResult} from 'rules/scoring';
 import {
   findLatestRallyEntry,
@@ -72,9 +73,10 @@ function getScores({current}: SetState): TeamCounts {
   return {us: current.usScore, them: current.themScore};
 }
 
+/** Null once points without a rally have followed it: a spot or rating would then be meant for one of those. */
 function analyzeLatestRally(set: SetState, {rules}: Match): LatestRally | null {
   const entry = findLatestRallyEntry(set);
-  if (entry === null) {
+  if (entry === null || !hasSameScore(entry.after, set.current)) {
     return null;
   }
   const context = getRallyContext(entry, set.log, rules);
