@@ -12,6 +12,15 @@ export function findLiveSet(state: MatchState): SetState | null {
   return state.status === 'live' && lastSet?.status === 'live' ? lastSet : null;
 }
 
+/** The set whose score can still be matched to the scoreboard: the last one, unless it was ended by hand. */
+export function findAdjustableSet({sets, log}: MatchState): SetState | null {
+  const lastSet = sets.at(-1);
+  const wasEndedManually =
+    log.match.endedManually ||
+    lastSet?.log.events.some(({type}) => type === 'setEnd');
+  return lastSet && !wasEndedManually ? lastSet : null;
+}
+
 /** An open rally is always its set's last event. */
 export function findOpenRally(set: SetState): Rally | null {
   const lastEvent = set.log.events.at(-1);

@@ -8,6 +8,7 @@ import {
 import {playEvents, startTestMatch} from '../support/matches';
 
 const INCREASE_US = 'Increase Falcons score';
+const DECREASE_US = 'Decrease Falcons score';
 const INCREASE_THEM = 'Increase Eastside score';
 
 async function openCatchUp(...events) {
@@ -102,6 +103,34 @@ test.each([
     expect(screen.getByRole('button', {name: /^Carry on/})).toBeDisabled();
   },
 );
+
+test('a lowered score says that the statistics stay', async () => {
+  await openCatchUp('ace');
+
+  pressByRole('button', DECREASE_US);
+
+  expect(screen.getByText(/takes no statistic back/)).toBeOnTheScreen();
+});
+
+describe('after the last point of a set', () => {
+  const WINNING_RALLIES = Array(25).fill('ace');
+
+  test('a lower score reopens the set', async () => {
+    await openCatchUp(...WINNING_RALLIES);
+
+    pressByRole('button', DECREASE_US, 'Carry on at 24–0');
+
+    await waitFor(() => expect(screen.getByLabelText('Kill')).toBeEnabled());
+  });
+
+  test("the loser's missed points are added", async () => {
+    await openCatchUp(...WINNING_RALLIES);
+
+    pressByRole('button', INCREASE_THEM, 'End the set at 25–1');
+
+    expect(await screen.findByText('25–1')).toBeOnTheScreen();
+  });
+});
 
 test('leaving with a changed score asks first', async () => {
   await openCatchUp();

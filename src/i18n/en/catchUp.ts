@@ -13,6 +13,8 @@ export const catchUp = {
     pastSetEnd:
       'A set to %{target} would have ended before %{score}. Check the score, or change the target.',
     openSettings: 'Match settings',
+    lowered:
+      'A lower score takes no statistic back. If a rally went to the wrong team, correct it instead.',
     openRally:
       'The rally in progress will be void. Its taps stay in the Rally Log.',
   },

@@ -1,7 +1,7 @@
 import type {Refusal} from 'types/refusal';
 import type {MatchState} from 'types/state';
 import {foldMatch} from 'rules/foldMatch';
-import {findLiveSet} from 'rules/selectors';
+import {findAdjustableSet, findLiveSet} from 'rules/selectors';
 
 import {alignVideo} from './alignVideo';
 import {applyAnnotationAction} from './annotationActions';
@@ -33,11 +33,16 @@ function updateLog(
     case 'changeLibero':
     case 'fixRotation':
     case 'awardPoint':
-    case 'adjustScore':
     case 'endSet':
       return liveSet
         ? applyCourtAction(state.log, liveSet, action, environment)
         : 'noLiveSet';
+    case 'adjustScore': {
+      const set = findAdjustableSet(state);
+      return set
+        ? applyCourtAction(state.log, set, action, environment)
+        : 'noLiveSet';
+    }
     case 'startSet':
     case 'skipSet':
     case 'startVideoClock':

@@ -65,6 +65,17 @@ function CatchUpView({
           }
         />
       )}
+      {viewModel.lowersScore && (
+        <Notice
+          message={translate('catchUp.scoreboard.lowered')}
+          action={
+            <Button
+              label={translate('rallyLog.title')}
+              onPress={viewModel.onOpenRallyLog}
+            />
+          }
+        />
+      )}
       {viewModel.voidsOpenRally && (
         <Notice message={translate('catchUp.scoreboard.openRally')} />
       )}
@@ -85,7 +96,7 @@ function CatchUpView({
       />
     </CompactPanel>
   );
-  const singlePointPanel = (
+  const singlePointPanel = !viewModel.isSetOver && (
     <SinglePointPanel
       disabled={viewModel.hasChanges}
       onSelect={liveSet.dispatchAndLeave}

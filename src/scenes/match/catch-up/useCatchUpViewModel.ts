@@ -32,12 +32,15 @@ export interface CatchUpViewModel extends ScoreDescription {
   serve: ServeSelection;
   serverName: string;
   hasChanges: boolean;
+  isSetOver: boolean;
+  lowersScore: boolean;
   voidsOpenRally: boolean;
   canConfirm: boolean;
   discardDialog: ReactElement | null;
   onChangeServe: (serve: ServeSelection) => void;
   onConfirm: () => void;
   onOpenSettings: () => void;
+  onOpenRallyLog: () => void;
 }
 
 function describeScore(
@@ -99,10 +102,10 @@ export function useCatchUpViewModel({
       : {us: us.value, them: them.value};
   const scoreDescription = describeScore(score, set.scoring);
   const isScoreChanged = us.change !== 0 || them.change !== 0;
-  const hasChanges =
-    isScoreChanged ||
-    servingTeam !== current.servingTeam ||
-    rotation !== current.rotation;
+  const isServeChanged =
+    servingTeam !== current.servingTeam || rotation !== current.rotation;
+  const isSetOver = set.status === 'final';
+  const hasChanges = isScoreChanged || (isServeChanged && !isSetOver);
   const discardGuard = useDiscardGuard(hasChanges);
 
   const onConfirm = (): void => {
@@ -135,6 +138,8 @@ export function useCatchUpViewModel({
         ? formatPlayerId(getServerId({...current, ...serve}), playersById)
         : match.opponent,
     hasChanges,
+    isSetOver,
+    lowersScore: us.change < 0 || them.change < 0,
     voidsOpenRally: isScoreChanged && findOpenRally(set) !== null,
     canConfirm:
       hasChanges && score !== null && scoreDescription.scoreWarning === null,
@@ -143,5 +148,9 @@ export function useCatchUpViewModel({
     onConfirm,
     onOpenSettings: () =>
       navigation.navigate('matchSettings', {matchId: match.id}),
+    onOpenRallyLog() {
+      discardGuard.allowLeaving();
+      navigation.replace('rallyLog', {matchId: match.id});
+    },
   };
 }

@@ -7,7 +7,7 @@ import {Toggle} from 'components/Toggle';
 import {useMatchState} from 'context/match';
 import {translate} from 'i18n';
 import type {MatchAction} from 'operations/actions/types';
-import {findLiveSet} from 'rules/selectors';
+import {findAdjustableSet, findLiveSet} from 'rules/selectors';
 import {getOtherSide} from 'rules/sides';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
 import {getLastSet} from 'scenes/match/live/model/liveView';
@@ -65,7 +65,7 @@ export function MoreDialog({
     {
       label: translate('live.menu.catchUp'),
       tone: 'amber',
-      disabled,
+      disabled: findAdjustableSet(state) === null,
       onPress: () => onOpenScene('catchUp'),
     },
     {

@@ -5,7 +5,7 @@ import type {MatchState, SetState} from 'types/state';
 import {useMatchState, type OpenMatch} from 'context/match';
 import {useServices} from 'context/services';
 import type {MatchAction} from 'operations/actions/types';
-import {findLiveSet} from 'rules/selectors';
+import {findAdjustableSet} from 'rules/selectors';
 import type {SeasonRoster} from 'stats/report';
 
 export interface LiveSet extends SeasonRoster {
@@ -15,7 +15,7 @@ export interface LiveSet extends SeasonRoster {
   dispatchAndLeave: (action: MatchAction) => void;
 }
 
-/** Null while no set is being played. */
+/** Null once the set or match was ended by hand. A set that its score ended can still be caught up. */
 export function useLiveSet({
   recorder,
   season,
@@ -27,7 +27,7 @@ export function useLiveSet({
   // The scene stays visible and touchable while it slides away, so it keeps its last state and ignores taps.
   const [stateAtExit, setStateAtExit] = useState<MatchState | null>(null);
   const state = stateAtExit ?? latestState;
-  const set = findLiveSet(state);
+  const set = findAdjustableSet(state);
   const dispatchAndLeave = (action: MatchAction): void => {
     if (stateAtExit === null && recorder.dispatch(action) === null) {
       setStateAtExit(state);
