@@ -264,3 +264,30 @@ describe('Undo correction', () => {
     expect(getButton('Undo correction')).toBeDisabled();
   });
 });
+
+describe('a set that was started by mistake', () => {
+  async function deleteSecondSet() {
+    const loadState = await openRallyLog(
+      playEvents(
+        startNextSet(playToScore(startTestMatch(), 25, 0)),
+        'opp 3 5 12 kill',
+      ),
+    );
+    await pressButtons('Delete set', 'Delete');
+    return loadState;
+  }
+
+  test('is deleted with its rallies', async () => {
+    const loadState = await deleteSecondSet();
+
+    expect((await loadState()).sets).toHaveLength(1);
+  });
+
+  test('is stored again by Undo correction', async () => {
+    const loadState = await deleteSecondSet();
+
+    await pressButtons('Undo correction');
+
+    expect((await loadState()).log.sets[1].events[0].touches).toHaveLength(4);
+  });
+});

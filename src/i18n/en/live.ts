@@ -66,6 +66,7 @@ export const live = {
     replaceEvent: 'correction',
     insertEvent: 'insertion in the Rally Log',
     deleteEvent: 'deletion',
+    deleteLastSet: 'deletion of a set',
     correctSetSetup: 'change to line-up or side',
     rerotateSet: 're-rotation',
     loggedStep: 'last step',

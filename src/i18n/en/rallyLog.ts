@@ -78,6 +78,9 @@ export const rallyLog = {
     title: 'Delete %{entry}?',
     rallyMessage:
       'Its point and statistics are removed. Later rallies stay as recorded.',
+    setTitle: 'Delete set %{number}?',
+    setMessage:
+      'Its score of %{score}, its line-up and all its statistics are removed.',
   },
   insertion: {
     start: 'Insert',
@@ -145,6 +148,7 @@ export const rallyLog = {
       keepServe: 'Keep as played',
       insertRally: 'Insert the missing rally',
       deleteEntries: 'Delete the extra points',
+      deleteSet: 'Delete set',
       editRally: 'Edit the rally',
       insertSubstitution: 'Insert a substitution',
       editSubstitution: 'Correct the substitution',

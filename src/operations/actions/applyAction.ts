@@ -53,6 +53,7 @@ function updateLog(
     case 'replaceEvent':
     case 'insertEvent':
     case 'deleteEvent':
+    case 'deleteLastSet':
     case 'correctSetSetup':
     case 'rerotateSet':
       return applyRepairAction(state, action);

@@ -8,7 +8,7 @@ import {findLiveSet, findOpenRally} from 'rules/selectors';
 import {checkSetSetup, extractSetSetup} from 'rules/setSetup';
 import type {IdGenerator} from 'services/system';
 
-import {upsertEvent} from './logUpdates';
+import {removeLastSet, upsertEvent} from './logUpdates';
 import type {
   ActionEnvironment,
   ActionResult,
@@ -83,6 +83,11 @@ function updateMatch(state: MatchState, changes: MatchChanges): MatchLog {
   const liveSet = findLiveSet(state);
   const openRally = liveSet && findOpenRally(liveSet);
   const lastSet = sets.at(-1);
+  const endsMatch = match.endedManually && !previous.endedManually;
+  // A set that was lined up but never played must not count in sets played.
+  if (endsMatch && lastSet?.events.length === 0) {
+    return removeLastSet({match, sets}) ?? {match, sets};
+  }
   // A change of recording mode applies to the rally in progress too.
   return lastSet && openRally && match.endingsOnly !== previous.endingsOnly
     ? upsertEvent({match, sets}, lastSet, {

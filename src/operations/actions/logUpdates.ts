@@ -22,3 +22,9 @@ export function upsertEvent(
   events[index >= 0 ? index : events.length] = event;
   return replaceSet(log, {...set, events});
 }
+
+/** Null when no recorded set would remain. */
+export function removeLastSet(log: MatchLog): MatchLog | null {
+  const sets = log.sets.slice(0, -1);
+  return sets.some(({recorded}) => recorded) ? {...log, sets} : null;
+}

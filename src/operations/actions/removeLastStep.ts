@@ -3,7 +3,7 @@ import type {MatchLog} from 'types/match';
 import {IMPLIED_SERVER_ID, type Rally} from 'types/rally';
 import {setRallyOutcome} from 'rules/outcomes';
 
-import {replaceSet} from './logUpdates';
+import {removeLastSet, replaceSet} from './logUpdates';
 
 /** Reopens a finished rally or drops an open one's last touch. A rally with no taps left is removed. */
 function shortenRally(rally: Rally): SetEvent[] {
@@ -30,8 +30,5 @@ export function removeLastStep(log: MatchLog): MatchLog | null {
       events: [...set.events.slice(0, -1), ...remainder],
     });
   }
-  const earlierSets = log.sets.slice(0, -1);
-  return earlierSets.some(({recorded}) => recorded)
-    ? {...log, sets: earlierSets}
-    : null;
+  return removeLastSet(log);
 }

@@ -8,12 +8,14 @@ import {correctSetSetup, rerotateSet} from 'rules/repair';
 import {findOpenRally, locateEvent} from 'rules/selectors';
 import {checkSetSetup} from 'rules/setSetup';
 
-import {replaceSet} from './logUpdates';
+import {removeLastSet, replaceSet} from './logUpdates';
 import type {ActionResult, RepairAction} from './types';
+
+type SetRepairAction = Exclude<RepairAction, {type: 'deleteLastSet'}>;
 
 function findTargetSet(
   state: MatchState,
-  action: RepairAction,
+  action: SetRepairAction,
 ): SetState | undefined {
   switch (action.type) {
     case 'replaceEvent':
@@ -55,7 +57,7 @@ function insertEvent(
 function repairSet(
   state: MatchState,
   set: SetState,
-  action: RepairAction,
+  action: SetRepairAction,
 ): SetLog | Refusal {
   const {match} = state.log;
   const {events} = set.log;
@@ -89,16 +91,25 @@ function repairSet(
   }
 }
 
+function repairLog(state: MatchState, action: RepairAction): ActionResult {
+  if (action.type === 'deleteLastSet') {
+    return removeLastSet(state.log) ?? 'targetNotFound';
+  }
+  const set = findTargetSet(state, action);
+  const repairedSet = set ? repairSet(state, set, action) : 'targetNotFound';
+  return typeof repairedSet === 'string'
+    ? repairedSet
+    : replaceSet(state.log, repairedSet);
+}
+
 export function applyRepairAction(
   state: MatchState,
   action: RepairAction,
 ): ActionResult {
-  const set = findTargetSet(state, action);
-  const repairedSet = set ? repairSet(state, set, action) : 'targetNotFound';
-  if (typeof repairedSet === 'string') {
-    return repairedSet;
+  const log = repairLog(state, action);
+  if (typeof log === 'string') {
+    return log;
   }
-  const log = replaceSet(state.log, repairedSet);
   // A finished match stays finished, or a correction would drop it from the season's reports.
   const wouldReopen =
     state.status === 'final' && foldMatch(log, state).status !== 'final';

@@ -63,6 +63,7 @@ export type RepairAction =
   | {type: 'replaceEvent'; event: SetEvent}
   | {type: 'insertEvent'; setIndex: number; eventIndex: number; event: SetEvent}
   | {type: 'deleteEvent'; eventId: string}
+  | {type: 'deleteLastSet'}
   | {type: 'correctSetSetup'; setIndex: number; setup: SetSetup}
   | {type: 'rerotateSet'; setIndex: number};
 

@@ -1,8 +1,10 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import type {SetState} from 'types/state';
 import {EmptyState} from 'components/EmptyState';
+import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {useOpenMatchQuery, type OpenMatch} from 'context/match';
@@ -92,12 +94,22 @@ function RallyLog({
 }): ReactElement {
   const viewModel = useRallyLogViewModel(openMatch, initialSetIndex);
   const Layout = useTokens().isWide ? WideLayout : NarrowLayout;
-  const {match, set, dialog} = viewModel;
+  const {match, set, dialog, commands} = viewModel;
   return (
     <Screen
       title={translate('rallyLog.title')}
       subtitle={`${formatMatchStanding(match.state)} · ${match.teamNames.them}`}
       onBack={viewModel.onBack}
+      actions={
+        set &&
+        commands.canDeleteSet(set) && (
+          <IconButton
+            icon={Trash2}
+            label={translate('rallyLog.conflicts.fixes.deleteSet')}
+            onPress={() => commands.deleteSet(set)}
+          />
+        )
+      }
       scrolls={false}
       dialog={dialog && <LogDialog request={dialog} viewModel={viewModel} />}>
       {set ? (

@@ -3,8 +3,12 @@ import {useMemo} from 'react';
 
 import type {LogEntry, SetState} from 'types/state';
 import {useRuntime} from 'context/services';
+import {removeLastSet} from 'operations/actions/logUpdates';
 import type {LogPosition} from 'rules/logPosition';
-import {proposeDeletion} from 'scenes/match/repair/proposeDeletion';
+import {
+  proposeDeletion,
+  proposeLastSetDeletion,
+} from 'scenes/match/repair/proposeDeletion';
 import type {RepairedMatch} from 'scenes/match/repair/useRepairedMatch';
 import type {SceneNavigation} from 'scenes/routes';
 
@@ -21,6 +25,8 @@ export interface LogCommands {
   showSet: (setIndex: number) => void;
   editEntry: (set: SetState, entry: LogEntry) => void;
   deleteEntry: (set: SetState, entry: LogEntry) => void;
+  canDeleteSet: (set: SetState) => boolean;
+  deleteSet: (set: SetState) => void;
   insertEvent: (type: InsertableType, position: LogPosition) => void;
   editLineup: (set: SetState) => void;
   editSettings: () => void;
@@ -62,6 +68,11 @@ export function useLogCommands(
       openDialog: setDialog,
       closeDialog,
       deleteEntry,
+      canDeleteSet: set =>
+        set === match.state.sets.at(-1) &&
+        removeLastSet(match.state.log) !== null,
+      deleteSet: set =>
+        setDialog({type: 'proposal', proposal: proposeLastSetDeletion(set)}),
       showSet(setIndex) {
         closeDialog();
         setSetIndex(setIndex);

@@ -54,7 +54,7 @@ export function useRallyLogViewModel(
 
   return {
     match,
-    set: state.sets[setIndex],
+    set: state.sets[setIndex] ?? state.sets.at(-1),
     conflicts: useMemo(() => findConflicts(state), [state]),
     canResume: useMemo(() => canResumeMatch(state), [state]),
     canUndo: state.log !== initialLog,

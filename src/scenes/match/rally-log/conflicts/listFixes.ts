@@ -94,9 +94,14 @@ export function listFixes(
     return [...listUnfinishedSetFixes(set, commands), editFormat];
   }
   if (code === 'afterMatchEnd' || entry === undefined) {
+    const deleteSet: Fix = {
+      name: 'deleteSet',
+      start: () => commands.deleteSet(set),
+    };
     return [
       {name: 'showPreviousSet', start: () => showSet(set.log.index - 1)},
       editFormat,
+      ...(commands.canDeleteSet(set) ? [deleteSet] : []),
     ];
   }
 
