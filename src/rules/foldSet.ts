@@ -11,10 +11,9 @@ import {applySideChange} from './sides';
 import {applySubstitution} from './substitutions';
 import {applyTimeout} from './timeouts';
 
-function createInitialSnapshot(
-  set: SetLog,
-  {startingScore}: SetScoring,
-): SetSnapshot {
+function createInitialSnapshot(set: SetLog, scoring: SetScoring): SetSnapshot {
+  // 0–0 is how a set with an unknown score is recognized.
+  const startingScore = set.recorded ? scoring.startingScore : 0;
   return {
     usScore: startingScore,
     themScore: startingScore,

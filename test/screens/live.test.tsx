@@ -12,6 +12,7 @@ import {
   playToScore,
   startNextSet,
   startTestMatch,
+  TEST_SETUP,
 } from '../support/matches';
 
 function pressPads(...labels) {
@@ -131,6 +132,23 @@ test('after a relaunch a substitution, a timeout and two touches are undone one 
   pressPads('Undo');
   expect(screen.getByLabelText('15 Adeyemi')).toBeOnTheScreen();
   await waitFor(async () => expect(await loadEvents()).toEqual([]));
+});
+
+test('a set with an unknown score is not shown at its starting score', async () => {
+  const scoring = {target: 25, cap: null, startingScore: 4};
+  const recorder = startTestMatch({
+    match: {
+      format: {fixedSetCount: null, regularSet: scoring, decidingSet: scoring},
+    },
+  });
+  playToScore(recorder, 25, 4).dispatch({
+    type: 'skipSet',
+    setup: TEST_SETUP,
+    winner: 'them',
+    score: null,
+  });
+  await launchLive(recorder);
+  expect(screen.getByText('25–4, Lost')).toBeOnTheScreen();
 });
 
 test('Undo crosses the end of a set', async () => {

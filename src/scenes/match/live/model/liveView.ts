@@ -1,4 +1,4 @@
-import type {Match, MatchResult, TeamCounts} from 'types/match';
+import type {Match, MatchResult, SetSummary, TeamCounts} from 'types/match';
 import {OUTCOMES, type Outcome, type Team} from 'types/rally';
 import type {Side} from 'types/set';
 import type {MatchState, SetState} from 'types/state';
@@ -12,6 +12,7 @@ import {
   findLatestRallyEntry,
   findLiveSet,
   findOpenRally,
+  summarizeSet,
 } from 'rules/selectors';
 import {countSubstitutionsLeft} from 'rules/substitutions';
 import {countTimeoutsLeft} from 'rules/timeouts';
@@ -41,7 +42,7 @@ export interface CourtView {
 export interface SetEndView {
   setNumber: number;
   setWinner: Team | null;
-  setScores: TeamCounts[];
+  setSummaries: SetSummary[];
   setsWon: TeamCounts;
   /** Null while another set is to be played. */
   matchResult: MatchResult | null;
@@ -69,10 +70,6 @@ export function getLastSet({sets, log}: MatchState): SetState {
   return set;
 }
 
-function getScores({current}: SetState): TeamCounts {
-  return {us: current.usScore, them: current.themScore};
-}
-
 /** Null once points without a rally have followed it: a spot or rating would then be meant for one of those. */
 function analyzeLatestRally(set: SetState, {rules}: Match): LatestRally | null {
   const entry = findLatestRallyEntry(set);
@@ -94,7 +91,7 @@ function buildScoreboard(
   const {current} = set;
   const {rules} = log.match;
   return {
-    scores: getScores(set),
+    scores: {us: current.usScore, them: current.themScore},
     setsWon,
     timeoutsLeft: {
       us: countTimeoutsLeft(current, rules, 'us'),
@@ -124,7 +121,7 @@ function buildSetEnd(
   return {
     setNumber: sets.length,
     setWinner: set.winner,
-    setScores: sets.map(getScores),
+    setSummaries: sets.map(summarizeSet),
     setsWon,
     matchResult: status === 'final' ? getMatchResult(setsWon) : null,
   };

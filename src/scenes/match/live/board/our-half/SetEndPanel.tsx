@@ -5,6 +5,7 @@ import type {Team} from 'types/rally';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
 import {formatScore} from 'formatting/numbers';
+import {formatSetSummaries} from 'formatting/setSummaries';
 import {translate} from 'i18n';
 import {useBoard} from 'scenes/match/live/board/context';
 import type {SetEndView} from 'scenes/match/live/model/liveView';
@@ -39,7 +40,7 @@ export function SetEndPanel({setEnd}: {setEnd: SetEndView}): ReactElement {
         {getHeadline(setEnd, teamNames)}
       </Text>
       <Text variant="heading" tone="muted" align="center">
-        {setEnd.setScores.map(({us, them}) => formatScore(us, them)).join(', ')}
+        {formatSetSummaries(setEnd.setSummaries)}
       </Text>
       <Button
         tone="amber"
