@@ -94,6 +94,29 @@ test('an empty bench says what to do', async () => {
   expect(screen.getByText(/^Nobody is on the bench/)).toBeOnTheScreen();
 });
 
+describe('choosing the libero to come in', () => {
+  test('makes a libero change', async () => {
+    const {loadEvents} = await openSubstitution();
+
+    pressByRole('radio', '7 Novak', '3 Brandt');
+    pressByRole('button', 'Libero 3 in for 7');
+
+    await waitFor(async () =>
+      expect(await loadEvents()).toMatchObject([
+        {type: 'liberoChange', replacedId: getPlayerId(7)},
+      ]),
+    );
+  });
+
+  test('is refused for a front-row player', async () => {
+    await openSubstitution();
+
+    pressByRole('radio', '9 Kim', '3 Brandt');
+
+    expect(screen.getByText(/back-row players only/)).toBeOnTheScreen();
+  });
+});
+
 describe('adding a player', () => {
   test('selects the new player to come in', async () => {
     await openSubstitution();

@@ -4,6 +4,7 @@ export const substitution = {
   out: 'OUT',
   in: 'IN',
   confirm: 'Put %{inJersey} in for %{outJersey}',
+  confirmLibero: 'Libero %{inJersey} in for %{outJersey}',
   suggestions: {
     title: 'Ready in one tap',
     sameRotation: 'Made in this rotation',

@@ -70,12 +70,17 @@ function SubstitutionView({
         <Button
           tone="accent"
           icon={Repeat}
-          label={translate('substitution.confirm', {
-            inJersey: playersById.get(selectedPair.inId)?.jersey ?? '',
-            outJersey: playersById.get(selectedPair.outId)?.jersey ?? '',
-          })}
+          label={translate(
+            viewModel.isLiberoChange
+              ? 'substitution.confirmLibero'
+              : 'substitution.confirm',
+            {
+              inJersey: playersById.get(selectedPair.inId)?.jersey ?? '',
+              outJersey: playersById.get(selectedPair.outId)?.jersey ?? '',
+            },
+          )}
           disabled={refusal !== null}
-          onPress={() => viewModel.onSubstitute(selectedPair)}
+          onPress={() => viewModel.onConfirm(selectedPair)}
           style={styles.confirmButton}
         />
       </View>

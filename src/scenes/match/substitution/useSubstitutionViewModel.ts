@@ -4,6 +4,8 @@ import type {Player, PlayersById} from 'types/player';
 import type {Refusal} from 'types/refusal';
 import {usePlayersById} from 'context/match';
 import {translate} from 'i18n';
+import {createLiberoAction} from 'operations/liberoChange';
+import {checkLiberoReplacement} from 'rules/libero';
 import {
   checkSubstitution,
   countSubstitutionsLeft,
@@ -29,11 +31,14 @@ export interface SubstitutionViewModel {
   inId: string | null;
   /** Null until both players are selected. */
   selectedPair: SubstitutionPair | null;
-  /** Why `selectedPair` is not allowed as a regular substitution. */
+  /** True when `inId` is a libero, whose entry is a libero change and uses no substitution. */
+  isLiberoChange: boolean;
+  /** Why `onConfirm` is not allowed for `selectedPair`. */
   refusal: Refusal | null;
   dialogName: DialogName | null;
   onSelectOut: (playerId: string) => void;
   onSelectIn: (playerId: string) => void;
+  onConfirm: (pair: SubstitutionPair) => void;
   onSubstitute: (pair: SubstitutionPair) => void;
   onSubstituteInjured: (pair: SubstitutionPair) => void;
   onPlayerAdded: (playerId: string) => void;
@@ -54,6 +59,11 @@ export function useSubstitutionViewModel({
   const {rules} = state.log.match;
   const {current, log} = set;
   const selectedPair = outId !== null && inId !== null ? {outId, inId} : null;
+  const isLiberoChange = inId !== null && log.liberoIds.includes(inId);
+  const checkPair = (pair: SubstitutionPair): Refusal | null =>
+    isLiberoChange
+      ? checkLiberoReplacement(current, rules, pair.outId)
+      : checkSubstitution(set, rules, {...pair, injury: false});
   const offCourtPlayers = players.filter(
     ({id, active}) => active && !current.lineup.includes(id),
   );
@@ -93,12 +103,22 @@ export function useSubstitutionViewModel({
     outId,
     inId,
     selectedPair,
-    refusal:
-      selectedPair &&
-      checkSubstitution(set, rules, {...selectedPair, injury: false}),
+    isLiberoChange,
+    refusal: selectedPair && checkPair(selectedPair),
     dialogName,
     onSelectOut: setOutId,
     onSelectIn: setInId,
+    onConfirm: pair =>
+      isLiberoChange
+        ? dispatchAndLeave(
+            createLiberoAction(
+              pair.inId,
+              pair.outId,
+              current.lineup,
+              playersById,
+            ),
+          )
+        : dispatchSubstitution(pair, false),
     onSubstitute: pair => dispatchSubstitution(pair, false),
     onSubstituteInjured: pair => dispatchSubstitution(pair, true),
     onPlayerAdded: playerId => {

@@ -8,9 +8,9 @@ import {Dialog} from 'components/Dialog';
 import {useMatchState} from 'context/match';
 import {formatPlayerId} from 'formatting/names';
 import {translate} from 'i18n';
+import {createLiberoAction} from 'operations/liberoChange';
 import {listAvailableLiberoIds} from 'rules/availablePlayers';
 import {findReplacedPlayerId} from 'rules/libero';
-import {findLiberoAlternateId} from 'rules/liberoAlternate';
 import {BACK_ROW_ZONES, getPlayerInZone} from 'rules/rotation';
 import {useBoard} from 'scenes/match/live/board/context';
 import {getLastSet} from 'scenes/match/live/model/liveView';
@@ -50,16 +50,9 @@ export function LiberoDialog({
 
   const replacedPlayerId = findReplacedPlayerId(current);
   const changeLibero = (replacedId: string | null): void => {
-    const alternateId =
-      replacedId === null
-        ? undefined
-        : findLiberoAlternateId(current.lineup, replacedId, playersById);
-    const result = recorder.dispatch({
-      type: 'changeLibero',
-      liberoId,
-      replacedId,
-      alternateId,
-    });
+    const result = recorder.dispatch(
+      createLiberoAction(liberoId, replacedId, current.lineup, playersById),
+    );
     setRefusal(result);
     if (result === null) {
       onClose();
