@@ -14,6 +14,7 @@ import {
   startTestMatch,
   TEST_SETUP,
 } from '../support/matches';
+import {playSets} from '../support/playSets';
 
 function pressPads(...labels) {
   labels.forEach(label => fireEvent.press(screen.getByLabelText(label)));
@@ -149,6 +150,18 @@ test('a set with an unknown score is not shown at its starting score', async () 
   });
   await launchLive(recorder);
   expect(screen.getByText('25–4, Lost')).toBeOnTheScreen();
+});
+
+test('the side change of the deciding set is announced', async () => {
+  const recorder = startNextSet(playSets(startTestMatch(), 'us', 'them'));
+  await launchLive(playToScore(recorder, 7, 6));
+  pressPads('Kill');
+  expect(screen.getByText('Sides change · Kill by Team')).toBeOnTheScreen();
+});
+
+test('the rating strip says when Endings only has turned it off', async () => {
+  await launchLive(startTestMatch({match: {endingsOnly: true}}));
+  expect(screen.getByText('Endings only')).toBeOnTheScreen();
 });
 
 test('Undo crosses the end of a set', async () => {

@@ -41,6 +41,7 @@ export const live = {
     penalty: 'Penalty point to %{team}',
     scoreAdjustment: 'Score matched to the scoreboard',
     substitution: '%{inPlayer} on for %{outPlayer}',
+    sideChange: 'Sides change · %{status}',
     undone: 'Undone: %{step}',
     nothingToUndo: 'There is nothing to undo.',
   },

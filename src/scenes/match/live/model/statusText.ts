@@ -13,8 +13,13 @@ export interface MatchNames {
   teamNames: Record<Team, string>;
 }
 
+function hasJustChangedSides({entries}: SetState): boolean {
+  const lastEntry = entries.at(-1);
+  return lastEntry?.before.ourSide !== lastEntry?.after.ourSide;
+}
+
 /** The last rally in words, unless something has happened since that the recorder should see confirmed. */
-export function describeStatus(
+function describeLastEvent(
   {log, current}: SetState,
   latest: LatestRally | null,
   endingsOnly: boolean,
@@ -48,4 +53,17 @@ export function describeStatus(
         player: formatPlayerId(getServerId(current), playersById),
       })
     : translate('live.status.theyServe');
+}
+
+/** A side change is announced, because the scores trade places with it. */
+export function describeStatus(
+  set: SetState,
+  latest: LatestRally | null,
+  endingsOnly: boolean,
+  names: MatchNames,
+): string {
+  const status = describeLastEvent(set, latest, endingsOnly, names);
+  return hasJustChangedSides(set)
+    ? translate('live.status.sideChange', {status})
+    : status;
 }

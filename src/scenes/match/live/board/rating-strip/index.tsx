@@ -42,9 +42,15 @@ function RatingLabel(): ReactElement {
   const styles = useStyles();
   const {playersById} = useBoard();
   const prompt = useLiveView(view => view.ratingPrompt);
+  const endingsOnly = useLiveView(view => view.match.endingsOnly);
   const getLabel = (): string => {
-    if (!prompt?.passerId) {
-      return translate(prompt ? 'live.rating.theirs' : 'live.rating.idle');
+    if (prompt === null) {
+      return translate(
+        endingsOnly ? 'live.menu.endingsOnly' : 'live.rating.idle',
+      );
+    }
+    if (prompt.passerId === null) {
+      return translate('live.rating.theirs');
     }
     return translate('live.rating.ours', {
       jersey:
