@@ -4,6 +4,9 @@ import type {Season} from 'types/season';
 import {translate} from 'i18n';
 
 const NAME_SUFFIX_PATTERN = /,?\s+(jr|sr|ii|iii|iv)\.?$/i;
+/** A surname from its first particle, as in "Van Dyke". "Le" and "Di" are omitted because they are also given names. */
+const PARTICLE_SURNAME_PATTERN =
+  /\s((?:da|de|del|dela|dos|du|la|st\.?|van|vander|von)\s.+)$/i;
 
 /** "Ana Ortiz", "Ortiz, Ana" and "Ana Ortiz, Jr." all give "Ortiz". "Ana O." stays whole. */
 export function getShortName({name}: Pick<Player, 'name'>): string {
@@ -13,7 +16,7 @@ export function getShortName({name}: Pick<Player, 'name'>): string {
   const lastWord = beforeComma.trim().split(/\s+/).at(-1) ?? '';
   return afterComma !== undefined || /^[A-Z]\.?$/.test(lastWord)
     ? beforeComma.trim()
-    : lastWord;
+    : (PARTICLE_SURNAME_PATTERN.exec(beforeComma)?.[1] ?? lastWord);
 }
 
 /** "12 Ortiz". */
