@@ -42,10 +42,7 @@ function getResult(
   if (touch.result === 'error' || touch.result === 'blocked') {
     return 'error';
   }
-  if (
-    isAssistingBlock(touch, touches) ||
-    (touch.isAssist && touch.kind === 'set')
-  ) {
+  if (isAssistingBlock(touch, touches) || touch.isAssist) {
     return 'assist';
   }
   return touch.result === 'point' ? POINT_RESULTS[touch.kind] : undefined;
@@ -59,6 +56,16 @@ function hasMoment({team, kind, result}: ClassifiedTouch): boolean {
     kind !== 'freeball' &&
     !(kind === 'dig' && result === 'error')
   );
+}
+
+/** The format credits an assist only to a set, so a pass or dig that assisted is followed by one. */
+function splitAssist(touch: ClassifiedTouch): ClassifiedTouch[] {
+  return touch.isAssist && touch.kind !== 'set'
+    ? [
+        {...touch, isAssist: false},
+        {...touch, kind: 'set', isReception: false},
+      ]
+    : [touch];
 }
 
 function listScoreMoments({before, after}: Play, timeMs?: number): Moment[] {
@@ -86,7 +93,9 @@ function listPlayMoments(play: Play, {playersById}: MatchSource): Moment[] {
     return listScoreMoments(play);
   }
   const startMs = convertSecondsToMs(event.videoSeconds);
-  const touches = splitIntoSkills(analysis.touches).filter(hasMoment);
+  const touches = splitIntoSkills(analysis.touches)
+    .flatMap(splitAssist)
+    .filter(hasMoment);
   const touchMoments = touches.map(touch => ({
     timeMs: startMs + touch.offsetMs,
     tags: {

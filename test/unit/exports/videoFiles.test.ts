@@ -118,6 +118,18 @@ describe('Hudl moments', () => {
     ).toHaveLength(expectedCount);
   });
 
+  test('a dig that assisted is a dig and an assist', () => {
+    const recorder = playEvents(startTimedMatch(42), '5 opp 3 12 kill');
+    expect(
+      readMoments(buildTestReport(recorder))
+        .filter(({playerJersey}) => playerJersey === '3')
+        .map(({type, result}) => [type, result]),
+    ).toEqual([
+      ['dig', undefined],
+      ['set', 'assist'],
+    ]);
+  });
+
   test('the score includes the rallies before the video started', () => {
     const recorder = playEvents(startTestMatch(), 'ace', 'ace');
     recorder.dispatch({type: 'startVideoClock'});
