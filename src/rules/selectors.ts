@@ -64,9 +64,6 @@ export function summarizeMatch({
   setsWon,
   status,
 }: MatchState): MatchSummary {
-  const setScores = sets.map(({current}) => ({
-    us: current.usScore,
-    them: current.themScore,
-  }));
+  const setScores = sets.map(summarizeSet);
   return {...log.match, status, setScores, setsWon};
 }

@@ -89,6 +89,6 @@ export interface SetSummary extends TeamCounts {
 /** A match as a list shows it, readable without its events. */
 export interface MatchSummary extends Match {
   status: MatchStatus;
-  setScores: TeamCounts[];
+  setScores: SetSummary[];
   setsWon: TeamCounts;
 }

@@ -67,7 +67,7 @@ export const matchSchema = z.object({
 
 export const matchSummarySchema = matchSchema.extend({
   status: z.enum(['setup', 'live', 'final']),
-  setScores: z.array(teamCountsSchema),
+  setScores: z.array(teamCountsSchema.extend({winner: teamSchema.nullable()})),
   setsWon: teamCountsSchema,
 }) satisfies z.ZodType<MatchSummary>;
 

@@ -6,6 +6,7 @@ import {
   createSeededRuntime,
 } from '../support/memoryRepository';
 import {renderApp} from '../support/renderApp';
+import {playFinalMatch} from '../support/seasonMatches';
 import {
   fillField,
   openSeasonTab,
@@ -25,6 +26,17 @@ test('Home lists a season with its team and match count', async () => {
   const {repository} = await createSeededRuntime({recorders: [playWonMatch()]});
   renderApp(repository);
   expect(await screen.findByText('Falcons · 2026 · 1 match')).toBeVisible();
+});
+
+test('the match list shows a forfeited set as won, not as 0–0', async () => {
+  const {repository} = await createSeededRuntime({
+    recorders: [playFinalMatch()],
+  });
+  renderApp(repository);
+  await pressControl('button', /^Fall/);
+  expect(await screen.findByRole('button', {name: /1–0/})).toHaveTextContent(
+    /1–0Won$/,
+  );
 });
 
 describe('Season Edit', () => {

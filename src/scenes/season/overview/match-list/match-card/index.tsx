@@ -2,13 +2,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import type {MatchSummary, TeamCounts} from 'types/match';
+import type {MatchSummary, SetSummary} from 'types/match';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {formatMatchDate} from 'formatting/dates';
 import {formatScore} from 'formatting/numbers';
 import {joinDetails} from 'formatting/seasons';
+import {formatSetSummary} from 'formatting/setSummaries';
 import {translate} from 'i18n';
 import {getMatchResult} from 'rules/scoring';
 
@@ -28,16 +29,16 @@ interface MatchCardProps {
   onOpenSettings: (match: MatchSummary) => void;
 }
 
-function SetScoreTile({us, them}: TeamCounts): ReactElement {
+function SetScoreTile(set: SetSummary): ReactElement {
   const styles = useStyles();
   return (
     <View
       style={[
         styles.setTile,
-        us > them && styles.leadingSetTile,
-        us < them && styles.trailingSetTile,
+        set.winner === 'us' && styles.wonSetTile,
+        set.winner === 'them' && styles.lostSetTile,
       ]}>
-      <Text variant="button">{formatScore(us, them)}</Text>
+      <Text variant="button">{formatSetSummary(set)}</Text>
     </View>
   );
 }

@@ -47,8 +47,8 @@ export const useStyles = createStylesHook(
       borderBottomColor: colors.outlineStrong,
       backgroundColor: colors.page,
     },
-    leadingSetTile: {borderBottomColor: colors.green},
-    trailingSetTile: {borderBottomColor: colors.accent},
+    wonSetTile: {borderBottomColor: colors.green},
+    lostSetTile: {borderBottomColor: colors.accent},
     settingsButton: {
       position: 'absolute',
       top: spacing.xs,
