@@ -5,6 +5,7 @@ import {
   getVisibleText,
   pressButtons,
   test,
+  VIEWPORTS,
 } from './support/app';
 import {chooseFromMore, tapRallies} from './support/live';
 import {openSeason, selectTab} from './support/season';
@@ -133,4 +134,12 @@ test('the season report and its filters are accessible', async ({page}) => {
   await expectAccessible(page);
   await pressButtons(page, 'Filter');
   await expectAccessible(page);
+});
+
+test('on a landscape phone the report starts right below the header', async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+  await openSampleSeasonReport(page);
+  expect((await getButton(page, 'Filter').boundingBox()).y).toBeLessThan(100);
 });

@@ -32,10 +32,26 @@ function SeasonView({
   tab: SeasonTab;
 }): ReactElement {
   const styles = useStyles();
-  const {isWide} = useTokens();
+  const {isWide, isTablet} = useTokens();
+  // A phone on its side has no height to spare for a second fixed bar.
+  const hasTabsInHeader = isWide && !isTablet;
   const viewModel = useSeasonViewModel(roster);
   const tabActions = tab !== 'reports' && (
-    <TabActions tab={tab} viewModel={viewModel} />
+    <View style={styles.tabActions}>
+      <TabActions tab={tab} viewModel={viewModel} />
+    </View>
+  );
+  const tabs = (
+    <View style={hasTabsInHeader ? styles.headerTabs : styles.tabs}>
+      <SegmentedControl
+        options={TABS.map(value => ({
+          value,
+          label: translate(`season.tabs.${value}`),
+        }))}
+        value={tab}
+        onChange={viewModel.onSelectTab}
+      />
+    </View>
   );
   return (
     <Screen
@@ -45,6 +61,7 @@ function SeasonView({
       scrolls={false}
       actions={
         <>
+          {hasTabsInHeader && tabs}
           <IconButton
             icon={Archive}
             label={translate('season.backUp')}
@@ -57,7 +74,7 @@ function SeasonView({
           />
         </>
       }
-      footer={!isWide && tabActions}
+      footer={!isTablet && tabActions}
       dialog={
         viewModel.isRosterDialogOpen && (
           <ConfirmDialog
@@ -71,19 +88,12 @@ function SeasonView({
           />
         )
       }>
-      <View style={styles.toolbar}>
-        <View style={styles.tabs}>
-          <SegmentedControl
-            options={TABS.map(value => ({
-              value,
-              label: translate(`season.tabs.${value}`),
-            }))}
-            value={tab}
-            onChange={viewModel.onSelectTab}
-          />
+      {!hasTabsInHeader && (
+        <View style={styles.toolbar}>
+          {tabs}
+          {isTablet && tabActions}
         </View>
-        {isWide && tabActions}
-      </View>
+      )}
       {tab === 'matches' && (
         <MatchList
           seasonId={roster.season.id}

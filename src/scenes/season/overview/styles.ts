@@ -8,6 +8,13 @@ export const useStyles = createStylesHook(({isWide, sectionGap}) => ({
     gap: sectionGap,
   },
   tabs: {flex: 1, maxWidth: isWide ? 440 : undefined},
+  // The negative margin takes the track's padding out of the header's height.
+  headerTabs: {
+    width: 250,
+    marginVertical: -spacing.xs,
+    marginRight: spacing.xs,
+  },
+  tabActions: {alignSelf: isWide ? 'center' : 'stretch'},
   actions: {flexDirection: 'row', gap: spacing.sm},
   mainAction: {flexGrow: 1, flexShrink: 1},
 }));
