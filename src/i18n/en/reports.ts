@@ -171,6 +171,8 @@ export const reports = {
     setDistribution: 'Each hitter’s share of the attacks that followed a set.',
     tagOpponent:
       'Tag their player’s number after a rally to split this by player.',
+    taggedOpponents:
+      'Split by the numbers tagged after rallies. Untagged balls are Unknown.',
     chooseOpponent:
       'Choose one opponent above to split this by their players’ numbers.',
     serveTargets: 'Our passers, with the one they serve most at the top.',

@@ -39,9 +39,14 @@ export const TabContent = memo(function TabContentView({
 }): ReactElement {
   const Tab = TAB_COMPONENTS[tab];
   const recordingGaps = listRecordingGaps(report);
+  const gapsNotice = recordingGaps.length > 0 && (
+    <Notice message={recordingGaps.join(' ')} />
+  );
+  // A season collects gaps of every kind, and their notice would push the numbers off the screen.
+  const isNoticeLast = report.scope === 'season';
   return (
     <OpenMetricContext value={useOpenMetric(report)}>
-      {recordingGaps.length > 0 && <Notice message={recordingGaps.join(' ')} />}
+      {!isNoticeLast && gapsNotice}
       {report.totals.rallyCount === 0 ? (
         <EmptyState
           title={translate('reports.empty.title')}
@@ -60,6 +65,7 @@ export const TabContent = memo(function TabContentView({
           </View>
         </>
       )}
+      {isNoticeLast && gapsNotice}
     </OpenMetricContext>
   );
 });

@@ -14,6 +14,7 @@ interface SkillPanelProps {
   skill: SpotFilter['skill'];
   /** One row for each tagged number. */
   table: ReportTable;
+  /** How to get a split, shown while `table` has none. */
   tableHint: string;
 }
 
@@ -47,7 +48,14 @@ export function SkillPanel({
           onSelect={setSelectedKey}
         />
       )}
-      <StatTable table={table} hint={tableHint} />
+      <StatTable
+        table={table}
+        hint={
+          table.rows.length > 0
+            ? translate('reports.hints.taggedOpponents')
+            : tableHint
+        }
+      />
     </Panel>
   );
 }
