@@ -81,11 +81,17 @@ function repairSet(
         ...set.log,
         events: events.filter(({id}) => id !== action.eventId),
       };
-    case 'correctSetSetup':
+    case 'correctSetSetup': {
+      // A set keeps the liberos it started with when the limit is lowered later.
+      const liberoLimit = Math.max(
+        match.rules.liberoLimit,
+        set.log.liberoIds.length,
+      );
       return (
-        checkSetSetup(action.setup, match.rules) ??
+        checkSetSetup(action.setup, {...match.rules, liberoLimit}) ??
         correctSetSetup(set, action.setup, match)
       );
+    }
     case 'rerotateSet':
       return rerotateSet(set, match);
   }

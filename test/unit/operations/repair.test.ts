@@ -280,3 +280,20 @@ test('a finished match stays finished when an edit leaves it undecided', () => {
 
   expect(recorder.getState().status).toBe('final');
 });
+
+test('a set can be corrected after the libero limit was lowered', () => {
+  const recorder = startTestMatch();
+  const {rules} = recorder.getState().log.match;
+  recorder.dispatch({
+    type: 'updateMatch',
+    changes: {rules: {...rules, liberoLimit: 0}},
+  });
+
+  const refusal = recorder.dispatch({
+    type: 'correctSetSetup',
+    setIndex: 0,
+    setup: {...TEST_SETUP, ourSide: 'right'},
+  });
+
+  expect(refusal).toBeNull();
+});
