@@ -84,7 +84,7 @@ export const volleyball = {
       'The libero goes in with a libero change, not a substitution.',
     liberoBackRowOnly: 'The libero replaces back-row players only.',
     liberoServingSlot:
-      'The libero serves in one place in the order, and has served in another.',
+      'The libero serves in one place in the order, and has served in another. If that serve is wrong, correct it in the Rally Log.',
     liberoInLineup: 'The libero cannot also be one of the starting six.',
     notLibero: 'That player is not a libero in this set.',
     incompleteLineup: 'Place six different players.',
