@@ -36,7 +36,12 @@ export function SetEndPanel({setEnd}: {setEnd: SetEndView}): ReactElement {
   const isMatchOver = setEnd.matchResult !== null;
   return (
     <View style={[styles.fill, styles.setEnd]}>
-      <Text role="alert" variant="figure" align="center" numberOfLines={2}>
+      <Text
+        role="alert"
+        variant="figure"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1}>
         {getHeadline(setEnd, teamNames)}
       </Text>
       <Text variant="heading" tone="muted" align="center">

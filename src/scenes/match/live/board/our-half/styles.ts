@@ -48,7 +48,7 @@ export const useStyles = createStylesHook(({padGap, isTablet, isLandscape}) => {
     setEnd: {
       justifyContent: 'center',
       gap: isTablet ? spacing.lg : spacing.sm,
-      padding: isTablet ? spacing.xxl : spacing.lg,
+      paddingHorizontal: isTablet ? spacing.xxl : spacing.lg,
       borderRadius: radii.panel,
       borderWidth: 1,
       borderColor: colors.accentBright,

@@ -103,7 +103,7 @@ function RemainingCounts(): ReactElement {
 export const ScoreboardHeader = memo(
   function ScoreboardHeaderView(): ReactElement {
     const styles = useStyles();
-    const {isLandscape, isTablet} = useTokens();
+    const {isLandscape, isTablet, isWide} = useTokens();
     const {onCommand} = useBoard();
     const ourSide = useLiveView(view => view.ourSide);
     const backButton = <BackButton onPress={() => onCommand('back')} />;
@@ -130,7 +130,7 @@ export const ScoreboardHeader = memo(
           <TeamScore team="them" side={getOtherSide(ourSide)} />
         </View>
         {isLandscape && <VideoClock variant="title" />}
-        {isLandscape && <RemainingCounts />}
+        {isWide && <RemainingCounts />}
       </HeaderBar>
     );
   },
