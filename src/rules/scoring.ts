@@ -25,13 +25,17 @@ export function getMaxSetCount(match: SetCountFormat): number {
   return match.format.fixedSetCount ?? match.bestOf;
 }
 
-/** The last of an odd number of sets. A one-set match is played as a regular set. */
+/** The last of an odd number of sets is the deciding one. A one-set match is played as a regular set. */
+export function hasDecidingSet(setCount: number): boolean {
+  return setCount > 1 && setCount % 2 === 1;
+}
+
 export function isDecidingSet(
   match: SetCountFormat,
   setIndex: number,
 ): boolean {
   const setCount = getMaxSetCount(match);
-  return setCount > 1 && setCount % 2 === 1 && setIndex === setCount - 1;
+  return hasDecidingSet(setCount) && setIndex === setCount - 1;
 }
 
 export function getSetScoring(

@@ -186,3 +186,10 @@ describe('a roster without a setter', () => {
     expect(screen.getByRole('button', {name: 'Start match'})).toBeEnabled();
   });
 });
+
+test('a match of exactly two sets shows no deciding-set target', async () => {
+  await openMatchSetup();
+  await pressButtons(/^More options/);
+  await selectChoice('Fixed number of sets', '2');
+  expect(screen.queryByText('Deciding set: 15')).toBeNull();
+});

@@ -17,7 +17,7 @@ export const lineup = {
   },
   prompts: {
     fill: 'Tap players in serve order. Next: zone %{zone}.',
-    setter: 'No setter is marked. Choose one below.',
+    setter: 'No setter is marked. Choose one under Setter.',
     change: 'Tap a zone to replace or swap its player.',
     slotSelected: 'Tap a player for zone %{zone}, or a zone to swap.',
     playerSelected: 'Tap the zone for number %{jersey}.',

@@ -7,6 +7,7 @@ import {Field} from 'components/Field';
 import {Panel} from 'components/Panel';
 import {useServices} from 'context/services';
 import {translate} from 'i18n';
+import {hasDecidingSet} from 'rules/scoring';
 import type {MatchFormValues} from 'validation/match';
 
 import {NumberField, ToggleField} from './fields';
@@ -62,7 +63,10 @@ function BestOfField(): ReactElement {
 export function MatchPanel({earlierMatches}: SuggestionProps): ReactElement {
   const styles = useStyles();
   const {control} = useFormContext<MatchFormValues>();
-  const decidingTarget = useWatch({control, name: 'format.decidingSet.target'});
+  const [decidingTarget, fixedSetCount, bestOf] = useWatch({
+    control,
+    name: ['format.decidingSet.target', 'format.fixedSetCount', 'bestOf'],
+  });
   return (
     <Panel title={translate('matchSetup.match.title')}>
       <NameField name="opponent" earlierMatches={earlierMatches} />
@@ -73,9 +77,13 @@ export function MatchPanel({earlierMatches}: SuggestionProps): ReactElement {
           <NumberField
             name="format.regularSet.target"
             label={translate('matchSetup.match.target')}
-            hint={translate('matchSetup.match.decidingTargetHint', {
-              target: decidingTarget,
-            })}
+            hint={
+              hasDecidingSet(fixedSetCount ?? bestOf)
+                ? translate('matchSetup.match.decidingTargetHint', {
+                    target: decidingTarget,
+                  })
+                : undefined
+            }
           />
         </View>
       </View>
