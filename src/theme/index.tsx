@@ -9,6 +9,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {
   createTokens,
+  LANDSCAPE_MIN_WIDTH,
   TABLET_MIN_SHORT_SIDE,
   WIDE_MIN_WIDTH,
   type Tokens,
@@ -23,7 +24,7 @@ const TokensContext = createContext(
 export function ThemeProvider({children}: PropsWithChildren): ReactElement {
   const {width, height} = useWindowDimensions();
   const isTablet = Math.min(width, height) >= TABLET_MIN_SHORT_SIDE;
-  const isLandscape = width > height;
+  const isLandscape = width > height && width >= LANDSCAPE_MIN_WIDTH;
   const isWide = width >= WIDE_MIN_WIDTH;
   const tokens = useMemo(
     () => createTokens({isTablet, isLandscape, isWide}),

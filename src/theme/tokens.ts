@@ -10,6 +10,8 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const TABLET_MIN_SHORT_SIDE = 600;
 export const WIDE_MIN_WIDTH = 600;
+/** Half of a split portrait screen is wider than high, but too narrow for the landscape layouts. */
+export const LANDSCAPE_MIN_WIDTH = 540;
 
 export interface WindowClass {
   isTablet: boolean;
