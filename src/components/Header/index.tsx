@@ -1,10 +1,18 @@
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {View} from 'react-native';
 
-import {Text} from 'components/Text';
+import {MaxFontScaleContext, Text} from 'components/Text';
 
 import {BackButton} from './BackButton';
 import {useStyles} from './styles';
+
+/** Titles have one line, and larger text would cut them short. */
+const MAX_FONT_SCALE = 1.3;
 
 export interface HeaderProps {
   title: string;
@@ -24,17 +32,31 @@ export function Header({
   actions,
 }: HeaderProps): ReactElement {
   const styles = useStyles();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_FONT_SCALE,
+  );
   return (
     <HeaderBar>
       <View style={styles.side}>
         {onBack && <BackButton onPress={onBack} />}
       </View>
       <View style={styles.titles}>
-        <Text role="heading" variant="title" align="center" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="title"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" align="center" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="muted"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale}>
             {subtitle}
           </Text>
         ) : null}
