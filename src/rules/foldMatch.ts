@@ -19,14 +19,16 @@ function getMatchStatus(
 }
 
 /**
- * Derives a match's state from its log. Sets that are unchanged since
- * `previous` are reused, so a tap costs the same in set 5 as in set 1.
+ * Derives a match's state from its log. Sets and events that are unchanged
+ * since `previous` are reused, so a tap costs the same in set 5 as in set 1.
  */
 export function foldMatch(log: MatchLog, previous?: MatchState): MatchState {
   const reusableSets = previous?.log.match === log.match ? previous.sets : [];
   const sets = log.sets.map((set, index) => {
     const reusableSet = reusableSets[index];
-    return reusableSet?.log === set ? reusableSet : foldSet(set, log.match);
+    return reusableSet?.log === set
+      ? reusableSet
+      : foldSet(set, log.match, reusableSet);
   });
   const setsWon = countSetsWon(sets);
   return {log, sets, setsWon, status: getMatchStatus(log.match, sets, setsWon)};

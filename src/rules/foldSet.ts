@@ -84,11 +84,30 @@ function applyEvent(
   }
 }
 
-export function foldSet(set: SetLog, match: Match): SetState {
+/** The entries of `previous` that precede the first difference in `set`. Logs are immutable, so reference equality finds it. */
+function listUnchangedEntries(set: SetLog, previous: SetState): LogEntry[] {
+  const isSetupUnchanged = (Object.keys(set) as (keyof SetLog)[]).every(
+    key => key === 'events' || set[key] === previous.log[key],
+  );
+  if (!isSetupUnchanged) {
+    return [];
+  }
+  const changedIndex = previous.entries.findIndex(
+    ({event}, index) => event !== set.events[index],
+  );
+  return previous.entries.slice(0, changedIndex < 0 ? undefined : changedIndex);
+}
+
+/** `previous` must have been folded with the same `match`. */
+export function foldSet(
+  set: SetLog,
+  match: Match,
+  previous?: SetState,
+): SetState {
   const scoring = getSetScoring(match, set.index);
-  const entries: LogEntry[] = [];
-  let current = createInitialSnapshot(set, scoring);
-  for (const event of set.events) {
+  const entries = previous ? listUnchangedEntries(set, previous) : [];
+  let current = entries.at(-1)?.after ?? createInitialSnapshot(set, scoring);
+  for (const event of set.events.slice(entries.length)) {
     const after = applySideChange(
       applyEvent(current, event, set, match.rules),
       set,
