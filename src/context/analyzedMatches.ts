@@ -4,15 +4,15 @@ import {useState} from 'react';
 import {
   loadAnalyzedMatches,
   type AnalyzedMatches,
-  type LoadProgress,
 } from 'operations/seasonReport';
+import type {Progress} from 'operations/timeSlices';
 
 import {useStoredQuery} from './queries';
 
 export interface AnalyzedMatchesLoad {
   query: UseQueryResult<AnalyzedMatches>;
   /** Null until the load has taken longer than one time slice. */
-  progress: LoadProgress | null;
+  progress: Progress | null;
 }
 
 /** Keeps the identity of `matches`, so that returning to a report does not build it again. */
@@ -31,7 +31,7 @@ export function useAnalyzedMatches(
   seasonId: string,
   matchIds?: readonly string[],
 ): AnalyzedMatchesLoad {
-  const [progress, setProgress] = useState<LoadProgress | null>(null);
+  const [progress, setProgress] = useState<Progress | null>(null);
   const query = useStoredQuery(
     ['analyzedMatches', seasonId, matchIds],
     (runtime, {signal}) =>

@@ -3,7 +3,8 @@ import type {AnalyzedRally} from 'stats/countRally';
 import {findMetricRallies, type Metric} from 'stats/metrics';
 
 import type {Runtime} from './runtime';
-import {loadAnalyzedMatches, TIME_SLICE_MS} from './seasonReport';
+import {loadAnalyzedMatches} from './seasonReport';
+import {mapInTimeSlices} from './timeSlices';
 
 export interface MetricRallyRequest {
   seasonId: string;
@@ -24,19 +25,18 @@ export async function loadMetricRallies(
   {seasonId, matchIds, setIndex, metric}: MetricRallyRequest,
 ): Promise<MatchRally[]> {
   const {matches} = await loadAnalyzedMatches(runtime, seasonId, {matchIds});
-  const matchRallies: MatchRally[] = [];
-  let sliceStartTime = runtime.clock.getTime();
-  for (const {state, sets} of matches) {
-    if (Math.abs(runtime.clock.getTime() - sliceStartTime) >= TIME_SLICE_MS) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
-      sliceStartTime = runtime.clock.getTime();
-    }
-    const requestedSets = sets.filter(
-      set => setIndex === undefined || set.state.log.index === setIndex,
-    );
-    for (const rally of findMetricRallies(requestedSets, metric)) {
-      matchRallies.push({match: state.log.match, rally});
-    }
-  }
-  return matchRallies;
+  const ralliesByMatch = await mapInTimeSlices(
+    matches,
+    ({state, sets}) => {
+      const requestedSets = sets.filter(
+        set => setIndex === undefined || set.state.log.index === setIndex,
+      );
+      return findMetricRallies(requestedSets, metric).map(rally => ({
+        match: state.log.match,
+        rally,
+      }));
+    },
+    runtime,
+  );
+  return ralliesByMatch.flat();
 }

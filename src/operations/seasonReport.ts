@@ -4,9 +4,7 @@ import {foldMatch} from 'rules/foldMatch';
 import {analyzeMatch, type AnalyzedMatch} from 'stats/analyzeMatch';
 
 import type {Runtime} from './runtime';
-
-/** How long loading may hold the JavaScript thread before it yields to taps and rendering. */
-export const TIME_SLICE_MS = 30;
+import {mapInTimeSlices, type ProgressListener} from './timeSlices';
 
 export interface AnalyzedMatches {
   /** Oldest first. */
@@ -15,16 +13,11 @@ export interface AnalyzedMatches {
   unreadableMatches: MatchSummary[];
 }
 
-export interface LoadProgress {
-  loadedCount: number;
-  totalCount: number;
-}
-
 interface LoadOptions {
   /** Loads these matches of the season, whatever their status, instead of its final matches. */
   matchIds?: readonly string[];
   /** Called at each yield, so never for a load that fits in one time slice. */
-  onProgress?: (progress: LoadProgress) => void;
+  onProgress?: ProgressListener;
   signal?: AbortSignal;
 }
 
@@ -78,10 +71,6 @@ async function loadAnalyzedMatch(
   return match;
 }
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
-
 /** Loads the season's final matches, or `matchIds`, for `buildSeasonReport`. Unchanged matches come from the cache. */
 export async function loadAnalyzedMatches(
   runtime: Runtime,
@@ -91,24 +80,21 @@ export async function loadAnalyzedMatches(
   const matchCache = openMatchCache(runtime, seasonId);
   const listItems = await listRequestedMatches(runtime, seasonId, matchIds);
   const result: AnalyzedMatches = {matches: [], unreadableMatches: []};
-  let sliceStartTime = runtime.clock.getTime();
-  for (const [index, listItem] of listItems.entries()) {
-    // The device's clock can be set back, hence the absolute value.
-    if (Math.abs(runtime.clock.getTime() - sliceStartTime) >= TIME_SLICE_MS) {
-      onProgress?.({loadedCount: index, totalCount: listItems.length});
-      await yieldToEventLoop();
-      sliceStartTime = runtime.clock.getTime();
-    }
-    if (signal?.aborted) {
-      throw new Error(`Loading was aborted for seasonId=${seasonId}`);
-    }
-    try {
-      result.matches.push(
-        await loadAnalyzedMatch(runtime, matchCache, listItem),
-      );
-    } catch {
-      result.unreadableMatches.push(listItem);
-    }
-  }
+  await mapInTimeSlices(
+    listItems,
+    async listItem => {
+      if (signal?.aborted) {
+        throw new Error(`Loading was aborted for seasonId=${seasonId}`);
+      }
+      try {
+        result.matches.push(
+          await loadAnalyzedMatch(runtime, matchCache, listItem),
+        );
+      } catch {
+        result.unreadableMatches.push(listItem);
+      }
+    },
+    {clock: runtime.clock, onProgress},
+  );
   return result;
 }

@@ -1,6 +1,7 @@
 import type {Clock} from 'services/system';
 
-const TIME_SLICE_MS = 30;
+/** How long a task may hold the JavaScript thread before it yields. */
+export const TIME_SLICE_MS = 30;
 
 export interface Progress {
   completedCount: number;

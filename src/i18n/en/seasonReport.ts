@@ -1,5 +1,5 @@
 export const seasonReport = {
-  progress: 'Counting match %{loadedCount} of %{totalCount}',
+  progress: 'Counting match %{completedCount} of %{totalCount}',
   unreadable: {
     title: {
       one: '1 match could not be read',

@@ -1,4 +1,5 @@
-import {loadAnalyzedMatches, TIME_SLICE_MS} from 'operations/seasonReport';
+import {loadAnalyzedMatches} from 'operations/seasonReport';
+import {TIME_SLICE_MS} from 'operations/timeSlices';
 
 import {playEvents, startTestMatch, TEST_SEASON} from '../../support/matches';
 import {createSeededRuntime} from '../../support/memoryRepository';
@@ -105,7 +106,7 @@ test('reports progress at each yield', async () => {
   const {loadSeason} = await createSlowSeason();
   const onProgress = jest.fn();
   await loadSeason({onProgress});
-  expect(onProgress.mock.calls).toEqual([[{loadedCount: 1, totalCount: 2}]]);
+  expect(onProgress.mock.calls).toEqual([[{completedCount: 1, totalCount: 2}]]);
 });
 
 test('reads no further match after an abort', async () => {

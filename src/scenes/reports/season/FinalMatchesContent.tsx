@@ -4,7 +4,8 @@ import {View} from 'react-native';
 import {Text} from 'components/Text';
 import {useAnalyzedMatches} from 'context/analyzedMatches';
 import {translate} from 'i18n';
-import type {AnalyzedMatches, LoadProgress} from 'operations/seasonReport';
+import type {AnalyzedMatches} from 'operations/seasonReport';
+import type {Progress} from 'operations/timeSlices';
 import {QueryContent} from 'scenes/shared/QueryContent';
 
 import {useStyles} from './styles';
@@ -14,7 +15,7 @@ interface FinalMatchesContentProps {
   children: (matches: AnalyzedMatches) => ReactElement;
 }
 
-function ProgressBar({loadedCount, totalCount}: LoadProgress): ReactElement {
+function ProgressBar({completedCount, totalCount}: Progress): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.progress}>
@@ -24,17 +25,17 @@ function ProgressBar({loadedCount, totalCount}: LoadProgress): ReactElement {
         aria-label={translate('common.loading')}
         aria-valuemin={0}
         aria-valuemax={totalCount}
-        aria-valuenow={loadedCount}
+        aria-valuenow={completedCount}
         style={styles.progressTrack}>
         <View
           style={[
             styles.progressFill,
-            {width: `${(100 * loadedCount) / totalCount}%`},
+            {width: `${(100 * completedCount) / totalCount}%`},
           ]}
         />
       </View>
       <Text tone="muted">
-        {translate('seasonReport.progress', {loadedCount, totalCount})}
+        {translate('seasonReport.progress', {completedCount, totalCount})}
       </Text>
     </View>
   );
