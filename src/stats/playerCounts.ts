@@ -7,8 +7,8 @@ export interface AttackCounts {
 
 /** Ratings come from fully recorded rallies only. */
 export interface RatingCounts {
-  /** Balls by rating, aces and errors included. */
-  byRating: Record<number, number>;
+  /** Ball counts indexed by rating, aces and errors included. */
+  byRating: number[];
   inPlay: number;
   ratedInPlay: number;
 }
@@ -62,14 +62,14 @@ export function createPlayerCounts(): PlayerCounts {
     serveErrors: 0,
     servePoints: 0,
     serveRatings: {
-      byRating: {0: 0, 1: 0, 2: 0, 3: 0, 4: 0},
+      byRating: [0, 0, 0, 0, 0],
       inPlay: 0,
       ratedInPlay: 0,
     },
     receptions: 0,
     receptionErrors: 0,
     passRatings: {
-      byRating: {0: 0, 1: 0, 2: 0, 3: 0},
+      byRating: [0, 0, 0, 0],
       inPlay: 0,
       ratedInPlay: 0,
     },

@@ -55,7 +55,7 @@ export function getHittingEfficiency(counts: PlayerCounts): Ratio {
 }
 
 export function countRatedBalls({byRating}: RatingCounts): number {
-  return Object.values(byRating).reduce((sum, count) => sum + count, 0);
+  return byRating.reduce((sum, count) => sum + count, 0);
 }
 
 /** Aces and errors rate themselves, so the average is undefined unless half of the other balls were rated. */
@@ -63,8 +63,8 @@ export function getRatingAverage(counts: RatingCounts): Ratio {
   if (counts.ratedInPlay * 2 < counts.inPlay) {
     return createRatio(0, 0);
   }
-  const ratingSum = Object.entries(counts.byRating).reduce(
-    (sum, [rating, count]) => sum + Number(rating) * count,
+  const ratingSum = counts.byRating.reduce(
+    (sum, count, rating) => sum + rating * count,
     0,
   );
   return createRatio(ratingSum, countRatedBalls(counts));
