@@ -20,9 +20,17 @@ i18n.interpolate = (_i18n, message, values) =>
     String(values[name]),
   );
 
+// A lookup allocates a dozen objects, and a tap or a table repeats the same few keys.
+const constantTexts = new Map<TranslationKey, string>();
+
 export function translate(
   key: TranslationKey,
   values?: Record<string, string | number>,
 ): string {
-  return i18n.t(key, values);
+  if (values !== undefined) {
+    return i18n.t(key, values);
+  }
+  const text: string = constantTexts.get(key) ?? i18n.t(key);
+  constantTexts.set(key, text);
+  return text;
 }

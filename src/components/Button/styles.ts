@@ -1,7 +1,9 @@
+import {StyleSheet} from 'react-native';
+
 import {colors} from 'configuration/colors';
 import {createStylesHook, radii, spacing} from 'theme';
 
-export const BUTTON_TONES = {
+export const BUTTON_TONES = StyleSheet.create({
   accent: {backgroundColor: colors.accent, borderColor: colors.accentOutline},
   dark: {backgroundColor: colors.tile, borderColor: colors.outlineTile},
   outline: {backgroundColor: colors.panel, borderColor: colors.outlineStrong},
@@ -13,7 +15,7 @@ export const BUTTON_TONES = {
     borderColor: colors.opponentOutline,
   },
   light: {backgroundColor: colors.text, borderColor: colors.text},
-} as const;
+});
 
 export type ButtonTone = keyof typeof BUTTON_TONES;
 

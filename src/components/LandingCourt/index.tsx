@@ -1,11 +1,10 @@
-import {memo, useRef, type ReactElement} from 'react';
+import {memo, useLayoutEffect, useRef, type ReactElement} from 'react';
 import {
   View,
   type DimensionValue,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 
 import type {Spot, Team} from 'types/rally';
 import {
@@ -21,6 +20,7 @@ import {isOutOfBounds} from 'rules/zones';
 
 import {convertTapToSpot, getCourtInsets} from './geometry';
 import {useStyles} from './styles';
+import {TapLayer, type TapHandler} from './TapLayer';
 
 interface LandingCourtProps {
   /** Whose half is drawn. */
@@ -71,20 +71,12 @@ export function LandingCourt({
   style,
 }: LandingCourtProps): ReactElement {
   const styles = useStyles();
-  const size = useRef({width: 1, height: 1});
-  const tapGesture = useTapGesture({
-    testID: 'landing-tap',
-    onActivate: ({x, y}) => {
-      if (!disabled) {
-        onSpot(
-          convertTapToSpot(
-            {x: x / size.current.width, y: y / size.current.height},
-            netEdge,
-          ),
-        );
-      }
-    },
-  });
+  const tapHandlerRef = useRef<TapHandler>(null);
+  useLayoutEffect(() => {
+    tapHandlerRef.current = disabled
+      ? null
+      : point => onSpot(convertTapToSpot(point, netEdge));
+  }, [disabled, netEdge, onSpot]);
   const {top, right, bottom, left} = getCourtInsets(netEdge);
   const courtPosition = {
     top: convertToPercentage(top),
@@ -94,54 +86,49 @@ export function LandingCourt({
   };
   const marker = spot && convertSpotToView(spot, netEdge);
   return (
-    <GestureDetector gesture={tapGesture}>
-      <View
-        testID="landing-court"
-        collapsable={false}
-        onLayout={({nativeEvent}) => {
-          size.current = nativeEvent.layout;
-        }}
-        style={[styles.surround, style]}>
-        <Text variant="caption" tone="muted" style={styles.outLabel}>
+    <View style={[styles.surround, style]}>
+      <TapLayer handlerRef={tapHandlerRef} />
+      <View style={styles.outLabel}>
+        <Text variant="caption" tone="muted">
           {translate('volleyball.out')}
         </Text>
-        <View
-          style={[
-            styles.court,
-            styles[half],
-            !disabled && styles.activeCourt,
-            NET_EDGE_STYLES[netEdge],
-            courtPosition,
-          ]}>
-          <CourtLines netEdge={netEdge} />
-          <View style={[styles.layer, styles.caption]}>
-            <Text
-              variant="button"
-              tone={disabled ? 'muted' : 'gold'}
-              align="center">
-              {title}
-            </Text>
-            {hint ? (
-              <Text variant="caption" tone="muted" align="center">
-                {hint}
-              </Text>
-            ) : null}
-          </View>
-          {marker && (
-            <View
-              testID="landing-marker"
-              style={[
-                styles.marker,
-                isOutOfBounds(marker) && styles.outMarker,
-                {
-                  left: convertToPercentage(marker.x),
-                  top: convertToPercentage(marker.y),
-                },
-              ]}
-            />
-          )}
-        </View>
       </View>
-    </GestureDetector>
+      <View
+        style={[
+          styles.court,
+          styles[half],
+          !disabled && styles.activeCourt,
+          NET_EDGE_STYLES[netEdge],
+          courtPosition,
+        ]}>
+        <CourtLines netEdge={netEdge} />
+        <View style={[styles.layer, styles.caption]}>
+          <Text
+            variant="button"
+            tone={disabled ? 'muted' : 'gold'}
+            align="center">
+            {title}
+          </Text>
+          {hint ? (
+            <Text variant="caption" tone="muted" align="center">
+              {hint}
+            </Text>
+          ) : null}
+        </View>
+        {marker && (
+          <View
+            testID="landing-marker"
+            style={[
+              styles.marker,
+              isOutOfBounds(marker) && styles.outMarker,
+              {
+                left: convertToPercentage(marker.x),
+                top: convertToPercentage(marker.y),
+              },
+            ]}
+          />
+        )}
+      </View>
+    </View>
   );
 }

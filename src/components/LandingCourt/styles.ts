@@ -9,6 +9,7 @@ export const useStyles = createStylesHook(({isTablet}) => {
       borderRadius: radii.control,
       backgroundColor: colors.console,
     },
+    tapLayer: {flex: 1},
     court: {
       position: 'absolute',
       borderWidth: 1.5,
@@ -29,7 +30,12 @@ export const useStyles = createStylesHook(({isTablet}) => {
     caption: {justifyContent: 'center', padding: spacing.xs},
     attackLine: {flexBasis: 1.5, backgroundColor: colors.outlineStrong},
     guideLine: {flexBasis: 1, backgroundColor: colors.courtGuide},
-    outLabel: {position: 'absolute', top: 0, left: spacing.sm},
+    outLabel: {
+      position: 'absolute',
+      top: 0,
+      left: spacing.sm,
+      pointerEvents: 'none',
+    },
     marker: {
       position: 'absolute',
       width: markerSize,

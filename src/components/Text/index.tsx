@@ -4,10 +4,10 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import {TEXT_TONE_COLORS, useStyles} from './styles';
+import {ALIGNMENT_STYLES, TONE_STYLES, useStyles} from './styles';
 
 export type TextVariant = keyof ReturnType<typeof useStyles>;
-export type TextTone = keyof typeof TEXT_TONE_COLORS;
+export type TextTone = keyof typeof TONE_STYLES;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -34,7 +34,8 @@ export function Text({
       {...nativeProps}
       style={[
         styles[variant],
-        {color: TEXT_TONE_COLORS[tone], textAlign: align},
+        TONE_STYLES[tone],
+        align && ALIGNMENT_STYLES[align],
         style,
       ]}
     />

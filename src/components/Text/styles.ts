@@ -1,19 +1,24 @@
-import type {TextStyle} from 'react-native';
+import {StyleSheet, type TextStyle} from 'react-native';
 
 import {colors} from 'configuration/colors';
 import {fonts} from 'configuration/fonts';
 import {createStylesHook} from 'theme';
 
-export const TEXT_TONE_COLORS = {
-  normal: colors.text,
-  muted: colors.textMuted,
-  accent: colors.accentBright,
-  gold: colors.gold,
-  positive: colors.greenOutline,
-  warning: colors.amberOutline,
-  opponent: colors.opponentOutline,
-  onLight: colors.textOnLight,
-} as const;
+export const TONE_STYLES = StyleSheet.create({
+  normal: {color: colors.text},
+  muted: {color: colors.textMuted},
+  accent: {color: colors.accentBright},
+  gold: {color: colors.gold},
+  positive: {color: colors.greenOutline},
+  warning: {color: colors.amberOutline},
+  opponent: {color: colors.opponentOutline},
+  onLight: {color: colors.textOnLight},
+});
+
+export const ALIGNMENT_STYLES = StyleSheet.create({
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});
 
 export const useStyles = createStylesHook(({isTablet}) => {
   const buildVariant = (

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
-import {TEXT_TONE_COLORS} from 'components/Text/styles';
+import {TONE_STYLES} from 'components/Text/styles';
 import {getErrorMessage} from 'formatting/errors';
 import {translate} from 'i18n';
 import type {BackupTarget} from 'scenes/backup/backupTargets';
@@ -26,7 +26,7 @@ function BackupStatus({count}: {count: number}): ReactElement {
   const tone = count > 0 ? 'warning' : 'positive';
   return (
     <View style={styles.status}>
-      <Icon size={iconSize} color={TEXT_TONE_COLORS[tone]} aria-hidden />
+      <Icon size={iconSize} color={TONE_STYLES[tone].color} aria-hidden />
       <Text variant="label" tone={tone} style={styles.statusText}>
         {count > 0
           ? translate('backup.withoutBackup', {count})

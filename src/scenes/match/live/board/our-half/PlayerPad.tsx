@@ -1,6 +1,7 @@
 import {memo, type ReactElement} from 'react';
 
-import {TapPad} from 'components/TapPad';
+import {TapFace} from 'components/TapPad/TapFace';
+import {TapTarget} from 'components/TapPad/TapTarget';
 import {Text} from 'components/Text';
 import {formatPlayer, getShortName} from 'formatting/names';
 import {translate} from 'i18n';
@@ -63,31 +64,41 @@ const PlayerLabels = memo(function PlayerLabelsView({
   );
 });
 
-export const PlayerPad = memo(function PlayerPadView(
-  props: PlayerPadProps,
-): ReactElement {
+function PlayerFace(props: PlayerPadProps): ReactElement {
   const {playerId, isServing, isLibero, isReplaced} = props;
   const styles = useStyles();
-  const {controller, playersById} = useBoard();
   const isLastTapped = useLiveView(
     view => view.lastTappedPlayerId === playerId,
   );
-  const player = playersById.get(playerId);
   return (
-    <TapPad
+    <TapFace
       controlId={playerId}
-      accessibilityLabel={
-        player ? formatPlayer(player) : translate('touches.unknownPlayer')
-      }
-      accessibilityHint={isServing ? translate('live.serving') : undefined}
-      onPress={() => controller.dispatch({type: 'recordTouch', playerId})}
-      faceStyle={[
+      style={[
         isLibero && styles.liberoFace,
         isReplaced && styles.replacedFace,
         isServing && styles.servingFace,
         isLastTapped && styles.tappedFace,
       ]}>
       <PlayerLabels {...props} />
-    </TapPad>
+    </TapFace>
+  );
+}
+
+export const PlayerPad = memo(function PlayerPadView(
+  props: PlayerPadProps,
+): ReactElement {
+  const {playerId, isServing} = props;
+  const {controller, playersById} = useBoard();
+  const player = playersById.get(playerId);
+  return (
+    <TapTarget
+      controlId={playerId}
+      accessibilityLabel={
+        player ? formatPlayer(player) : translate('touches.unknownPlayer')
+      }
+      accessibilityHint={isServing ? translate('live.serving') : undefined}
+      onPress={() => controller.dispatch({type: 'recordTouch', playerId})}>
+      <PlayerFace {...props} />
+    </TapTarget>
   );
 });

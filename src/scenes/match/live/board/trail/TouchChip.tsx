@@ -1,8 +1,9 @@
 import {memo, type ReactElement} from 'react';
 
 import type {Team} from 'types/rally';
-import {TapPad} from 'components/TapPad';
+import {useGuidedControl} from 'components/TapPad/guide';
 import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
 import {useBoard} from 'scenes/match/live/board/context';
 
 import {useStyles} from './styles';
@@ -15,6 +16,7 @@ interface TouchChipProps {
   isImplied: boolean;
 }
 
+/** Most taps add a chip, so it is a plain button: a `TapPad` would create a gesture handler each time. */
 export const TouchChip = memo(function TouchChipView({
   title,
   caption,
@@ -24,12 +26,12 @@ export const TouchChip = memo(function TouchChipView({
 }: TouchChipProps): ReactElement {
   const styles = useStyles();
   const {onEditTouch} = useBoard();
+  const {runGuided} = useGuidedControl('touch');
   return (
-    <TapPad
-      controlId="touch"
-      accessibilityLabel={`${title} ${caption}`}
-      onPress={() => onEditTouch(targetIndex)}
-      faceStyle={[styles[team], isImplied && styles.impliedFace]}>
+    <Touchable
+      aria-label={`${title} ${caption}`}
+      onPress={() => runGuided(() => onEditTouch(targetIndex))}
+      style={[styles.chip, styles[team], isImplied && styles.impliedChip]}>
       <Text variant="button" numberOfLines={1}>
         {title}
       </Text>
@@ -40,6 +42,6 @@ export const TouchChip = memo(function TouchChipView({
         style={styles.kind}>
         {caption}
       </Text>
-    </TapPad>
+    </Touchable>
   );
 });

@@ -1,5 +1,5 @@
 import {colors} from 'configuration/colors';
-import {createStylesHook} from 'theme';
+import {createStylesHook, radii} from 'theme';
 
 export const MIN_CHIP_WIDTHS = {phone: 52, tablet: 76};
 
@@ -7,13 +7,20 @@ export const useStyles = createStylesHook(
   ({padGap, buttonHeight, isTablet}) => ({
     trail: {flexDirection: 'row', gap: padGap, height: buttonHeight},
     chips: {flex: 1, flexDirection: 'row', gap: isTablet ? padGap : 3},
-    emptySlot: {flex: 1},
+    emptySlot: {flex: 1, borderWidth: 1, borderColor: colors.transparent},
+    chip: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.control,
+      borderWidth: 1,
+    },
     us: {borderColor: colors.outlineStrong, backgroundColor: colors.field},
     them: {
       borderColor: colors.opponentOutline,
       backgroundColor: colors.courtFloorOpponent,
     },
-    impliedFace: {borderStyle: 'dashed'},
+    impliedChip: {borderStyle: 'dashed'},
     kind: {fontSize: isTablet ? 14 : 11},
     shortcut: {width: isTablet ? 150 : 70, flexDirection: 'row'},
   }),
