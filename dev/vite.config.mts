@@ -28,6 +28,6 @@ export default defineConfig(({mode}) => ({
   build: {
     outDir: `${import.meta.dirname}/../build/browser`,
     emptyOutDir: true,
-    chunkSizeWarningLimit: 2000,
+    chunkSizeWarningLimit: 1500,
   },
 }));

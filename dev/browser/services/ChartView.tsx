@@ -2,11 +2,11 @@ import {
   useCallback,
   useEffect,
   useRef,
+  useState,
   type CSSProperties,
   type ReactElement,
 } from 'react';
 
-import {chartPageHtml} from 'assets/chartPage.json';
 import type {ChartViewProps} from 'services/views';
 
 const FRAME_STYLE: CSSProperties = {
@@ -23,6 +23,13 @@ export function ChartView({
   accessibilityLabel,
 }: ChartViewProps): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  // The page holds ECharts, so it is imported on first use.
+  const [pageHtml, setPageHtml] = useState<string>();
+  useEffect(() => {
+    import('assets/chartPage.json').then(page =>
+      setPageHtml(page.chartPageHtml),
+    );
+  }, []);
   const optionJson = JSON.stringify(option);
   // A sandboxed frame has an opaque origin, which only '*' addresses.
   const postOption = useCallback(() => {
@@ -30,12 +37,15 @@ export function ChartView({
   }, [optionJson]);
   useEffect(postOption, [postOption]);
 
+  if (pageHtml === undefined) {
+    return <div style={{...FRAME_STYLE, height}} />;
+  }
   return (
     <iframe
       ref={frameRef}
       title={accessibilityLabel}
       sandbox="allow-scripts"
-      srcDoc={chartPageHtml}
+      srcDoc={pageHtml}
       onLoad={postOption}
       height={height}
       style={FRAME_STYLE}
