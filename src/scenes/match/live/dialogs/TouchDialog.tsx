@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 
 import {Button} from 'components/Button';
@@ -10,6 +11,7 @@ import {findRatingTargetIndex} from 'rules/rally/annotations';
 import {useBoard} from 'scenes/match/live/board/context';
 import {TouchFields} from 'scenes/match/shared/TouchFields';
 
+import {useStyles} from './styles';
 import {useTouchDialogViewModel} from './useTouchDialogViewModel';
 
 interface TouchDialogProps {
@@ -22,6 +24,7 @@ export function TouchDialog({
   targetIndex,
   onClose,
 }: TouchDialogProps): ReactElement {
+  const styles = useStyles();
   const {playersById, onEditTouch} = useBoard();
   const {
     rally,
@@ -41,19 +44,7 @@ export function TouchDialog({
     <Dialog
       title={describeRally(rally, analysis, playersById)}
       dismissLabel={translate('live.touchEditor.done')}
-      onDismiss={onClose}
-      actions={
-        touchIndex !== null && (
-          <Button
-            tone="mauve"
-            label={translate('live.touchEditor.remove')}
-            onPress={() => {
-              onRemoveTouch(touchIndex);
-              onClose();
-            }}
-          />
-        )
-      }>
+      onDismiss={onClose}>
       <ChoiceGroup
         label={translate('live.touchEditor.touches')}
         options={analysis.touches.map((other, index) => ({
@@ -63,6 +54,18 @@ export function TouchDialog({
         value={targetIndex}
         onSelect={onEditTouch}
       />
+      {touchIndex !== null && (
+        <Button
+          tone="mauve"
+          icon={X}
+          label={translate('live.touchEditor.remove')}
+          onPress={() => {
+            onRemoveTouch(touchIndex);
+            onClose();
+          }}
+          style={styles.inlineButton}
+        />
+      )}
       {touch?.team === 'them' && taggedNumbers.length > 0 && (
         <ChoiceGroup
           label={translate('live.touchEditor.taggedBefore')}
