@@ -19,6 +19,7 @@ export const useStyles = createStylesHook(
       borderRadius: isLandscape ? radii.tile : radii.control,
     },
     fieldRow: {flexDirection: 'row', gap: sectionGap},
+    fieldStack: {gap: sectionGap},
     fieldColumn: {flex: 1},
   }),
 );

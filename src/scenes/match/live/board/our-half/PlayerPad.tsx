@@ -56,7 +56,10 @@ const PlayerLabels = memo(function PlayerLabelsView({
         {getCaption()}
       </Text>
       {isServing && (
-        <Text variant="button" style={styles.serveBadge}>
+        <Text
+          variant="button"
+          maxFontSizeMultiplier={1}
+          style={styles.serveBadge}>
           {translate('live.court.serve')}
         </Text>
       )}

@@ -37,7 +37,7 @@ export const useStyles = createStylesHook(({padGap, isTablet, isLandscape}) => {
     caption: {maxWidth: '100%', fontSize: isTablet ? 16 : 11.5},
     serveBadge: {
       position: 'absolute',
-      top: isTablet ? 4 : -5,
+      top: isTablet ? 4 : -8,
       overflow: 'hidden',
       paddingHorizontal: isTablet ? 10 : 6,
       borderRadius: radii.small,
