@@ -28,7 +28,7 @@ export const practice = {
   finished: {
     title: 'You are ready',
     message:
-      'That is all a match takes. If you miss touches, just tap the outcome. If you miss points, use More, then Catch up. Nothing here was saved.',
+      'If you miss touches, just tap the outcome. If you miss points, use More, then Catch up. If play is too fast, turn on Endings only under More. Nothing here was saved.',
     keepPracticing: 'Keep practicing',
     leave: 'Finish',
     heading: 'Free practice · %{score}',
