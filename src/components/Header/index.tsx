@@ -39,7 +39,9 @@ export function Header({
   return (
     <HeaderBar>
       <View style={styles.side}>
-        {onBack && <BackButton onPress={onBack} />}
+        <View style={styles.sideContent}>
+          {onBack && <BackButton onPress={onBack} />}
+        </View>
       </View>
       <View style={styles.titles}>
         <Text
@@ -62,7 +64,7 @@ export function Header({
         ) : null}
       </View>
       <View style={styles.side}>
-        <View style={styles.actions}>{actions}</View>
+        <View style={[styles.sideContent, styles.actions]}>{actions}</View>
       </View>
     </HeaderBar>
   );

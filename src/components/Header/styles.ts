@@ -19,13 +19,15 @@ export const useStyles = createStylesHook(
       zIndex: 1,
     },
     // Equal sides center the title on the bar; a narrow window gives the title that room instead.
-    side: {flexGrow: 1, flexShrink: 0, minWidth: isWide ? WIDE_SIDE_WIDTH : 0},
+    side: {flexGrow: 1},
+    sideContent: {
+      minWidth: isWide ? WIDE_SIDE_WIDTH : buttonHeight + spacing.lg,
+    },
     actions: {
       alignSelf: 'flex-end',
       flexDirection: 'row',
       justifyContent: 'flex-end',
       gap: spacing.xs,
-      minWidth: buttonHeight + spacing.lg,
     },
     titles: {flexShrink: 1, alignItems: 'stretch'},
     backButton: {

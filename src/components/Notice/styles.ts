@@ -13,7 +13,7 @@ export const useStyles = createStylesHook(() => ({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
+  text: {flexGrow: 1, flexBasis: 160},
   info: {borderColor: colors.outlineTile, backgroundColor: colors.console},
   warning: {borderColor: colors.amber, backgroundColor: colors.amberTint},
   error: {

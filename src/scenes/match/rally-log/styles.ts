@@ -11,7 +11,7 @@ export const useStyles = createStylesHook(({sectionGap}) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  rowText: {flexGrow: 1, flexShrink: 1, flexBasis: 80},
+  rowText: {flexGrow: 1, flexBasis: 80},
   rowButton: {flexGrow: 1},
   court: {height: 230, marginTop: spacing.xs},
   zone: {

@@ -93,7 +93,7 @@ export const useStyles = createStylesHook(
         gap: spacing.sm,
       },
       footerButtons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-      confirmButton: {flexGrow: 1},
+      confirmButton: {flexGrow: isLandscape ? 0 : 1},
     };
   },
 );

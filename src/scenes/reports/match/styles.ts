@@ -1,6 +1,6 @@
 import {createStylesHook, spacing} from 'theme';
 
-export const useStyles = createStylesHook(({isWide}) => ({
+export const useStyles = createStylesHook(({isTablet, isWide}) => ({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -10,11 +10,13 @@ export const useStyles = createStylesHook(({isWide}) => ({
   },
   scores: {
     flexGrow: 4,
+    flexBasis: isTablet ? 440 : 360,
     minWidth: isWide ? undefined : '100%',
     maxWidth: '100%',
   },
   actions: {
     flexGrow: 1,
+    flexBasis: isTablet ? 380 : 320,
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',

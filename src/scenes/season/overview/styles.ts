@@ -16,5 +16,5 @@ export const useStyles = createStylesHook(({isWide, sectionGap}) => ({
   },
   tabActions: {alignSelf: isWide ? 'center' : 'stretch'},
   actions: {flexDirection: 'row', gap: spacing.sm},
-  mainAction: {flexGrow: 1, flexShrink: 1},
+  mainAction: {flexGrow: isWide ? 0 : 1, flexShrink: 1},
 }));

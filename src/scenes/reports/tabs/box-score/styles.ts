@@ -1,4 +1,4 @@
-import {createStylesHook, spacing} from 'theme';
+import {createStylesHook, MIN_TOUCH_SIZE, spacing} from 'theme';
 
 export const useStyles = createStylesHook(({buttonHeight}) => ({
   // Overlaps the empty top of the buttons below, so that the label sits close to its bars.
@@ -6,6 +6,7 @@ export const useStyles = createStylesHook(({buttonHeight}) => ({
   teams: {flexDirection: 'row', gap: spacing.xs},
   side: {
     flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: buttonHeight,
     flexDirection: 'row',
     alignItems: 'center',

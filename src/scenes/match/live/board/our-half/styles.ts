@@ -1,5 +1,5 @@
 import {colors} from 'configuration/colors';
-import {createStylesHook, radii, spacing} from 'theme';
+import {createStylesHook, MIN_TOUCH_SIZE, radii, spacing} from 'theme';
 
 export const useStyles = createStylesHook(({padGap, isTablet, isLandscape}) => {
   const fixedSizes = isLandscape
@@ -13,7 +13,10 @@ export const useStyles = createStylesHook(({padGap, isTablet, isLandscape}) => {
       flexBasis: fixedSizes.opponent,
       gap: padGap,
     },
-    opponentPad: {flex: 2},
+    opponentPad: {
+      flex: 2,
+      [isLandscape ? 'minHeight' : 'minWidth']: 2 * MIN_TOUCH_SIZE,
+    },
     opponentFace: {borderWidth: 2},
     players: {flex: 1, gap: padGap},
     benchPads: {flexBasis: fixedSizes.bench, flexShrink: 1, gap: padGap},
