@@ -75,7 +75,7 @@ const SCREENS = {
   Backup: [openRosterTab, 'Back up season'],
   'the restore preview': [openRestorePreview],
   'Match Setup': [openMatchList, 'New match'],
-  Live: [openLiveMatch],
+  Live: [openLiveMatch, '5 Lund', 'Opponent'],
   'the More menu': [openLiveMatch, 'More'],
   'Rotation Fix': [openLiveMatch, 'More', 'Rotation Fix'],
   'Catch up': [openLiveMatch, 'More', 'Catch up'],

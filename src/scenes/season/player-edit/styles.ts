@@ -5,6 +5,6 @@ export const useStyles = createStylesHook(({sectionGap}) => ({
   jerseyField: {flex: 1},
   nameField: {flex: 2},
   jerseys: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  saveButton: {flexGrow: 1, minWidth: 100},
+  saveButton: {flexGrow: 1, paddingHorizontal: spacing.xxl},
   saveAndAddButton: {flexGrow: 2, flexShrink: 1},
 }));

@@ -1,5 +1,5 @@
 import {colors} from 'configuration/colors';
-import {createStylesHook, radii} from 'theme';
+import {createStylesHook, MIN_TOUCH_SIZE, radii} from 'theme';
 
 export const MIN_CHIP_WIDTHS = {phone: 52, tablet: 76};
 
@@ -7,7 +7,12 @@ export const useStyles = createStylesHook(
   ({padGap, buttonHeight, isTablet}) => ({
     trail: {flexDirection: 'row', gap: padGap, height: buttonHeight},
     chips: {flex: 1, flexDirection: 'row', gap: isTablet ? padGap : 3},
-    emptySlot: {flex: 1, borderWidth: 1, borderColor: colors.transparent},
+    emptySlot: {
+      flex: 1,
+      minWidth: MIN_TOUCH_SIZE,
+      borderWidth: 1,
+      borderColor: colors.transparent,
+    },
     chip: {
       flex: 1,
       alignItems: 'center',
