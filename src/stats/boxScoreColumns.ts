@@ -42,18 +42,25 @@ export const BOX_SCORE_COLUMN_IDS: readonly PlayerStatisticId[] = [
   ...BOX_SCORE_GROUP_IDS.flatMap(groupId => BOX_SCORE_GROUPS[groupId]),
 ];
 
-const GROUP_ONLY_COLUMN_IDS: readonly PlayerStatisticId[] = [
-  'killsPerSet',
-  'acesPerSet',
-  'assistsPerSet',
-  'digErrors',
-  'digsPerSet',
-  'blocks',
-  'blocksPerSet',
-  'pointsPerSet',
+/** The columns of a college box score in their conventional order, then the other attempts and the pass average. */
+export const BOX_SCORE_SUMMARY_IDS: readonly PlayerStatisticId[] = [
+  'setsPlayed',
+  'kills',
+  'attackErrors',
+  'attackAttempts',
+  'efficiency',
+  'assists',
+  'aces',
+  'serveErrors',
+  'receptionErrors',
+  'digs',
+  'soloBlocks',
+  'blockAssists',
+  'blockErrors',
+  'ballHandlingErrors',
+  'points',
+  'setAttempts',
+  'serveAttempts',
+  'receptions',
+  'passAverage',
 ];
-
-/** The conventional box score, which fits a tablet without scrolling. */
-export const BOX_SCORE_SUMMARY_IDS = BOX_SCORE_COLUMN_IDS.filter(
-  id => !GROUP_ONLY_COLUMN_IDS.includes(id),
-);

@@ -55,7 +55,7 @@ describe('box score table', () => {
       BOX_SCORE_SUMMARY_IDS,
     );
     expect(columns.map(({abbreviation}) => abbreviation).join(', ')).toBe(
-      'SP, K, E, TA, EFF, SRV, SA, SE, REC, RE, Pass avg, SET, A, BHE, D, BS, BA, BE, PTS',
+      'SP, K, E, TA, EFF, A, SA, SE, RE, D, BS, BA, BE, BHE, PTS, SET, SRV, REC, Pass avg',
     );
   });
 
