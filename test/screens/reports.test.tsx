@@ -209,3 +209,9 @@ describe('Share picture', () => {
     expect(await screen.findByText(/not shared.*Disk full/)).toBeOnTheScreen();
   });
 });
+
+test('the title names the selected set, since the scores scroll away', async () => {
+  await openReports(playTwoSets());
+  await pressLabel(/^Set 2, /);
+  expect(await screen.findByText('Set 2 reports')).toBeOnTheScreen();
+});

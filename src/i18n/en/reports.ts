@@ -1,6 +1,7 @@
 export const reports = {
   match: {
     title: 'Reports',
+    setTitle: 'Set %{number} reports',
     settings: 'Match settings',
     live: 'Live',
     rallyLog: 'Rally Log',

@@ -23,10 +23,15 @@ import {useReportsViewModel} from './useReportsViewModel';
 function ReportsView(openMatch: OpenMatch): ReactElement {
   const styles = useStyles();
   const viewModel = useReportsViewModel(openMatch);
+  const {setIndex} = viewModel;
   const {opponent, date} = viewModel.state.log.match;
   return (
     <Screen
-      title={translate('reports.match.title')}
+      title={
+        setIndex === undefined
+          ? translate('reports.match.title')
+          : translate('reports.match.setTitle', {number: setIndex + 1})
+      }
       subtitle={joinDetails([opponent, formatMatchDate(date)])}
       onBack={viewModel.onBack}
       scrolls={false}
@@ -44,7 +49,7 @@ function ReportsView(openMatch: OpenMatch): ReactElement {
             <View style={styles.scores}>
               <ScoreStrip
                 state={viewModel.state}
-                setIndex={viewModel.setIndex}
+                setIndex={setIndex}
                 onSelectSet={viewModel.onSelectSet}
               />
             </View>
