@@ -79,3 +79,13 @@ export function findConflicts(state: MatchState): Conflict[] {
     ),
   ]);
 }
+
+/** The first conflict that puts a set's score or the match's winner in doubt. */
+export function findResultConflict(state: MatchState): Conflict | undefined {
+  return findConflicts(state).find(
+    ({code}) =>
+      code === 'setUnfinished' ||
+      code === 'afterSetEnd' ||
+      code === 'afterMatchEnd',
+  );
+}

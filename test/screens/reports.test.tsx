@@ -215,3 +215,11 @@ test('the title names the selected set, since the scores scroll away', async () 
   await pressLabel(/^Set 2, /);
   expect(await screen.findByText('Set 2 reports')).toBeOnTheScreen();
 });
+
+test('a set that a correction left without a winner is flagged', async () => {
+  const recorder = playTwoSets();
+  const [{id: eventId}] = recorder.getState().log.sets[0].events;
+  recorder.dispatch({type: 'deleteEvent', eventId});
+  await openReports(recorder);
+  expect(screen.getByText(/^Set 1 does not add up/)).toBeOnTheScreen();
+});

@@ -10,6 +10,11 @@ export const reports = {
     wholeMatch: 'Whole match, %{result}',
     inProgress: 'Sets',
   },
+  conflict: {
+    message:
+      'Set %{number} does not add up after a correction, so the result may be wrong.',
+    action: 'Check the set',
+  },
   tabs: {
     boxScore: 'Box score',
     rotations: 'Rotations',

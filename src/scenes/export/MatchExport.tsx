@@ -8,6 +8,7 @@ import {formatMatchDate} from 'formatting/dates';
 import {joinDetails} from 'formatting/seasons';
 import {translate} from 'i18n';
 import type {ExportSettings} from 'operations/sending/settings';
+import {ResultConflictNotice} from 'scenes/shared/ResultConflictNotice';
 import {analyzeMatch} from 'stats/analyzeMatch';
 import {findOverlappingSet, listClips, listTappedRallies} from 'stats/clips';
 import {buildMatchReport} from 'stats/report';
@@ -42,9 +43,12 @@ export function MatchExport({
       report={report}
       subtitle={joinDetails([opponent, formatMatchDate(date)])}
       notice={
-        state.status !== 'final' && (
-          <Notice message={translate('sending.unfinished')} />
-        )
+        <>
+          {state.status !== 'final' && (
+            <Notice message={translate('sending.unfinished')} />
+          )}
+          <ResultConflictNotice state={state} />
+        </>
       }
       viewModel={viewModel}
       matchId={id}

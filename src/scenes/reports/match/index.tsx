@@ -15,6 +15,7 @@ import {translate} from 'i18n';
 import {ReportTabs} from 'scenes/reports/tabs';
 import type {SceneProps} from 'scenes/routes';
 import {QueryScene} from 'scenes/shared/QueryContent';
+import {ResultConflictNotice} from 'scenes/shared/ResultConflictNotice';
 
 import {ScoreStrip} from './score-strip';
 import {useStyles} from './styles';
@@ -45,35 +46,38 @@ function ReportsView(openMatch: OpenMatch): ReactElement {
       <ReportTabs
         report={viewModel.report}
         header={
-          <View style={styles.header}>
-            <View style={styles.scores}>
-              <ScoreStrip
-                state={viewModel.state}
-                setIndex={setIndex}
-                onSelectSet={viewModel.onSelectSet}
-              />
+          <>
+            <View style={styles.header}>
+              <View style={styles.scores}>
+                <ScoreStrip
+                  state={viewModel.state}
+                  setIndex={setIndex}
+                  onSelectSet={viewModel.onSelectSet}
+                />
+              </View>
+              <View style={styles.actions}>
+                <Button
+                  icon={Radio}
+                  label={translate('reports.match.live')}
+                  onPress={viewModel.onOpenLive}
+                  style={styles.action}
+                />
+                <Button
+                  icon={ListOrdered}
+                  label={translate('reports.match.rallyLog')}
+                  onPress={viewModel.onOpenRallyLog}
+                  style={styles.action}
+                />
+                <Button
+                  icon={Share}
+                  label={translate('reports.match.export')}
+                  onPress={viewModel.onOpenExport}
+                  style={styles.action}
+                />
+              </View>
             </View>
-            <View style={styles.actions}>
-              <Button
-                icon={Radio}
-                label={translate('reports.match.live')}
-                onPress={viewModel.onOpenLive}
-                style={styles.action}
-              />
-              <Button
-                icon={ListOrdered}
-                label={translate('reports.match.rallyLog')}
-                onPress={viewModel.onOpenRallyLog}
-                style={styles.action}
-              />
-              <Button
-                icon={Share}
-                label={translate('reports.match.export')}
-                onPress={viewModel.onOpenExport}
-                style={styles.action}
-              />
-            </View>
-          </View>
+            <ResultConflictNotice state={viewModel.state} />
+          </>
         }
       />
     </Screen>
