@@ -10,6 +10,7 @@ import {
   test,
 } from './support/app';
 import {chooseFromMore, openLiveMatch, tapRallies} from './support/live';
+import {openSampleSeasonReport} from './support/seasonReport';
 
 async function openMatchExport(page) {
   await chooseFromMore(page, 'Reports');
@@ -113,15 +114,20 @@ test('the report on screen is shared as a picture', async ({page}) => {
 });
 
 test("a season's touches CSV covers its twelve matches", async ({page}) => {
-  await page.goto('/?sample');
-  await page.getByRole('button', {name: /^Sample season/}).click();
-  await page.getByRole('tab', {name: 'Reports'}).click();
+  await openSampleSeasonReport(page);
   await pressButtons(page, 'Export');
   const rows = parse((await downloadChoice(page, 'Touches CSV')).text, {
     bom: true,
     columns: true,
   });
   expect(new Set(rows.map(row => row.Date)).size).toBe(12);
+});
+
+test("a season's Export screen is accessible", async ({page}) => {
+  await openSampleSeasonReport(page);
+  await pressButtons(page, 'Export', 'E-mail PDF');
+  await expect(getButton(page, 'Share')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test.describe('on a Tuesday evening in Los Angeles', () => {

@@ -148,6 +148,30 @@ for (const viewportName of ['smallPhone', 'tabletLandscape']) {
       await expectAccessible(page);
     });
 
+    test.describe('Import players', () => {
+      for (const sourceName of ['CSV file', 'Another season']) {
+        test(`${sourceName} is accessible`, async ({page}) => {
+          await page.goto('/?sample=roster');
+          await createSeason(page);
+          await selectTab(page, 'Roster');
+          await pressButtons(page, 'Import');
+          await selectTab(page, sourceName);
+          await expectAccessible(page);
+        });
+      }
+    });
+
+    test('Add player is accessible with an error shown', async ({page}) => {
+      await page.goto('/?sample=roster');
+      await openSeason(page);
+      await selectTab(page, 'Roster');
+      await pressButtons(page, 'Add player');
+      await getField(page, 'Number').fill('5');
+      await pressButtons(page, 'Save');
+      await expect(page.getByText(/already has number 5/)).toBeVisible();
+      await expectAccessible(page);
+    });
+
     test('the roster screens are accessible', async ({page}) => {
       await page.goto('/?sample=roster');
       await openSeason(page);
