@@ -93,7 +93,9 @@ test('a live match moves to another device and back', async ({
   await tapRallies(otherPage, 'kill');
 
   await chooseBackupFile(page, await backUpLiveMatch(otherPage));
-  await pressButtons(page, 'Restore', 'Close', 'Back', 'Back');
+  await pressButtons(page, 'Restore');
+  await expect(getVisibleText(page, 'Added or updated 1 match.')).toBeVisible();
+  await pressButtons(page, 'Close', 'Back', 'Back');
 
   await expectScore(page, 2, 0);
   await otherPage.context().close();

@@ -46,6 +46,7 @@ export const backup = {
     refused: '%{reason} Nothing on this device was changed.',
     doneTitle: 'Backup restored',
     done: 'Added or updated %{matches} and %{players}.',
+    doneMatches: 'Added or updated %{matches}.',
     openSeason: 'Open season',
   },
   preview: {

@@ -29,14 +29,19 @@ export function BackupScene(props: SceneProps<'backup'>): ReactElement {
   const resultDialog = restoreResult && (
     <ConfirmDialog
       title={translate('backup.restore.doneTitle')}
-      message={translate('backup.restore.done', {
-        matches: translate('backup.matchCount', {
-          count: restoreResult.matchCount,
-        }),
-        players: translate('backup.playerCount', {
-          count: restoreResult.playerCount,
-        }),
-      })}
+      message={translate(
+        restoreResult.playerCount === 0 && restoreResult.matchCount > 0
+          ? 'backup.restore.doneMatches'
+          : 'backup.restore.done',
+        {
+          matches: translate('backup.matchCount', {
+            count: restoreResult.matchCount,
+          }),
+          players: translate('backup.playerCount', {
+            count: restoreResult.playerCount,
+          }),
+        },
+      )}
       confirmLabel={translate('backup.restore.openSeason')}
       dismissLabel={translate('common.close')}
       onConfirm={() => viewModel.onOpenSeason(restoreResult.seasonId)}

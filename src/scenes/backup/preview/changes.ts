@@ -1,13 +1,13 @@
 import type {Player} from 'types/player';
 import type {Season} from 'types/season';
 import {formatMatchLabel} from 'formatting/matchLabels';
-import {formatScore} from 'formatting/numbers';
 import {
   describePositions,
   describeSeason,
   formatRosterName,
   joinDetails,
 } from 'formatting/seasons';
+import {formatSetSummaries} from 'formatting/setSummaries';
 import {translate} from 'i18n';
 import type {
   MatchComparison,
@@ -51,7 +51,7 @@ export function describePlayerCopy(player: Player): string {
 function describeMatchCopy(summary: MatchCopySummary): string {
   return joinDetails([
     translate(`backup.preview.statuses.${summary.status}`),
-    summary.setScores.map(({us, them}) => formatScore(us, them)).join(', '),
+    formatSetSummaries(summary.setScores),
     translate('backup.preview.rallyCount', {count: summary.rallyCount}),
   ]);
 }
