@@ -58,7 +58,11 @@ export function Navigator({
           getComponent={() => LiveScene}
           options={{gestureEnabled: false}}
         />
-        <Stack.Screen name="practice" component={lazyScenes.PracticeScene} />
+        <Stack.Screen
+          name="practice"
+          options={{gestureEnabled: false}}
+          component={lazyScenes.PracticeScene}
+        />
         <Stack.Screen
           name="substitution"
           component={lazyScenes.SubstitutionScene}

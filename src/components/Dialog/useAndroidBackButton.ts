@@ -1,8 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** Takes over Android's back button and gesture while `onPress` is not null. */
+/** Takes over Android's back button and gesture while the scene is focused and `onPress` is not null. */
 export function useAndroidBackButton(onPress: (() => void) | null): void {
+  const navigation = useNavigation();
   useEffect(() => {
     if (Platform.OS !== 'android' || onPress === null) {
       return undefined;
@@ -10,10 +12,13 @@ export function useAndroidBackButton(onPress: (() => void) | null): void {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
+        if (!navigation.isFocused()) {
+          return false;
+        }
         onPress();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [onPress]);
+  }, [navigation, onPress]);
 }

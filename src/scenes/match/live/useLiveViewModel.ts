@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 
 import {useAndroidBackButton} from 'components/Dialog/useAndroidBackButton';
@@ -54,9 +54,8 @@ export function useLiveViewModel(openMatch: OpenMatch): LiveViewModel {
   );
 
   // A thumb at the screen's edge can trigger Android's back gesture in mid-rally.
-  const isFocused = useIsFocused();
   useAndroidBackButton(
-    isFocused && dialog === null ? () => setDialog({name: 'leave'}) : null,
+    dialog === null ? () => setDialog({name: 'leave'}) : null,
   );
 
   const board = useBoardViewModel(openMatch, {onCommand, onEditTouch});
