@@ -48,6 +48,20 @@ const NATIVE_ONLY_IMPORTS = {
   message: 'Native libraries reach App through services/device adapters.',
 };
 
+/** react-native-web maps these props, and React Native drops them. */
+const WEB_ONLY_PROPS = [
+  {
+    selector:
+      'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
+    message: 'Use accessibilityLiveRegion on Text.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|ScrollView|FlatList)$/] > JSXAttribute[name.name="aria-label"]',
+    message: 'Use accessibilityLabel on this component.',
+  },
+];
+
 function buildLayerRule(layer, extraPatterns) {
   const forbiddenLayers = ALL_LAYERS.filter(
     other => other !== layer && !ALLOWED_IMPORTS[layer].includes(other),
@@ -84,7 +98,13 @@ module.exports = [
       ],
     },
   },
-  {files: ['src/**'], rules: {'no-console': 'error'}},
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-syntax': ['error', ...WEB_ONLY_PROPS],
+    },
+  },
   ...ALL_LAYERS.map(layer => ({
     files: [`src/${layer}/**`],
     rules: buildLayerRule(layer, [NATIVE_ONLY_IMPORTS]),

@@ -26,7 +26,11 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Text role="alert" variant="label" tone="accent">
+        <Text
+          role="alert"
+          accessibilityLiveRegion="assertive"
+          variant="label"
+          tone="accent">
           {error}
         </Text>
       ) : null}

@@ -12,6 +12,13 @@ import {useStyles} from './styles';
 
 const NOTICE_ICONS = {info: Info, warning: TriangleAlert, error: CircleAlert};
 
+/** Android announces a live region, not the role, and only for a view that is not flattened. */
+const ALERT_PROPS = {
+  role: 'alert',
+  'aria-live': 'assertive',
+  collapsable: false,
+} as const;
+
 interface NoticeProps {
   tone?: keyof typeof NOTICE_ICONS;
   title?: string;
@@ -30,7 +37,7 @@ export function Notice({
   const Icon = NOTICE_ICONS[tone];
   return (
     <View
-      role={tone === 'info' ? undefined : 'alert'}
+      {...(tone !== 'info' && ALERT_PROPS)}
       style={[styles.notice, styles[tone]]}>
       <Icon size={iconSize} color={colors.text} aria-hidden />
       <View style={styles.text}>

@@ -37,7 +37,7 @@ export const StatTable = memo(function StatTableView({
   const repeatsHeadings = rows.length > MAX_ROWS_UNDER_ONE_HEADING;
   return (
     <View>
-      <View aria-live="polite" style={styles.explanation}>
+      <View aria-live="polite" collapsable={false} style={styles.explanation}>
         <Text variant="caption" tone={sortColumn ? 'gold' : 'muted'}>
           {sortColumn
             ? translate('reports.table.explanation', {...sortColumn})

@@ -39,7 +39,7 @@ export function Stepper({
       <Text
         variant="title"
         align="center"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.value}>
         {value}
       </Text>

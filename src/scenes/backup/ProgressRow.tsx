@@ -20,7 +20,11 @@ export function ProgressRow({task, progress}: ProgressRowProps): ReactElement {
   const label = translate(`backup.progress.${task}`);
   return (
     <View style={styles.progress}>
-      <ActivityIndicator aria-label={label} color={colors.accentBright} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={label}
+        color={colors.accentBright}
+      />
       <Text variant="bodyStrong" style={styles.progressText}>
         {joinDetails([
           label,

@@ -31,7 +31,8 @@ export function QueryContent<Data>({
     />
   ) : (
     <ActivityIndicator
-      aria-label={translate('common.loading')}
+      accessible
+      accessibilityLabel={translate('common.loading')}
       size="large"
       color={colors.accentBright}
       style={styles.spinner}

@@ -62,7 +62,7 @@ export function FormScreen({
             variant="label"
             tone={disabledReason === null ? 'muted' : 'gold'}
             align="center"
-            aria-live="polite">
+            accessibilityLiveRegion="polite">
             {footerText}
           </Text>
         ) : null}

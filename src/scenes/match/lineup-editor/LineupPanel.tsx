@@ -73,7 +73,7 @@ export function LineupPanel({
       }>
       <CourtGrid renderZone={renderZone} style={styles.court} />
       <View style={styles.roster}>
-        <Text variant="label" tone="gold" aria-live="polite">
+        <Text variant="label" tone="gold" accessibilityLiveRegion="polite">
           {viewModel.prompt}
         </Text>
         <View

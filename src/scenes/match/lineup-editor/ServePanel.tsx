@@ -65,7 +65,10 @@ export function ServePanel({
       </FieldRow>
       <View style={styles.row}>
         <Volleyball size={iconSize} color={colors.gold} aria-hidden />
-        <Text variant="bodyStrong" aria-live="polite" style={styles.fill}>
+        <Text
+          variant="bodyStrong"
+          accessibilityLiveRegion="polite"
+          style={styles.fill}>
           {describeOurFirstServer(editor)}
         </Text>
       </View>

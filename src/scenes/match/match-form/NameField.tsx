@@ -49,7 +49,7 @@ export function NameField({
         <ScrollView
           horizontal
           role="radiogroup"
-          aria-label={translate(`matchSetup.${name}.suggestions`)}
+          accessibilityLabel={translate(`matchSetup.${name}.suggestions`)}
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.suggestions}>

@@ -32,7 +32,7 @@ export function PromptHeader({stepIndex}: {stepIndex: number}): ReactElement {
             : translate('practice.finished.heading', {score})}
         </Text>
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="heading"
           tone="gold"
           numberOfLines={2}

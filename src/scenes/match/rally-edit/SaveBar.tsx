@@ -46,7 +46,7 @@ export function SaveBar({viewModel}: SaveBarProps): ReactElement {
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <View style={styles.saveBar}>
-        <View aria-live="polite" style={styles.saveSummary}>
+        <View aria-live="polite" collapsable={false} style={styles.saveSummary}>
           <DraftSummary viewModel={viewModel} />
         </View>
         <Button

@@ -28,7 +28,7 @@ export function EffectsSummary({
   const {after, newConflicts, resolvedConflictCount} = effects;
   return (
     <>
-      <View aria-live="polite" style={styles.summary}>
+      <View aria-live="polite" collapsable={false} style={styles.summary}>
         <Text variant="label" tone="muted">
           {translate('rallyLog.effects.title')}
         </Text>

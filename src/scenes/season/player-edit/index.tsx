@@ -56,7 +56,7 @@ function PlayerForm({roster, playerId}: PlayerFormProps): ReactElement {
       submitButtons={<SaveButtons viewModel={viewModel} />}>
       {!player && (
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="label"
           tone={lastAddedPlayer ? 'positive' : 'muted'}
           align="center">

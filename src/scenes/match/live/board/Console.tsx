@@ -22,7 +22,7 @@ function StatusText(): ReactElement {
   return (
     <Text
       testID="live-status"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="bodyStrong"
       tone="gold"
       numberOfLines={1}

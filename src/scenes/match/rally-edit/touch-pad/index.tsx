@@ -50,7 +50,7 @@ export function TouchPadDialog({
         />
       }>
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="bodyStrong"
         tone="gold"
         numberOfLines={1}
