@@ -2,6 +2,7 @@ import type {Player, Position} from 'types/player';
 import type {SetSetup} from 'types/set';
 import type {MatchState, SetState} from 'types/state';
 import {MatchRecorder} from 'operations/MatchRecorder';
+import {indexPlayersById} from 'rules/playersById';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import {getPlayerInZone, LINEUP_SIZE, SERVING_ZONE} from 'rules/rotation';
 import {getOtherTeam} from 'rules/scoring';
@@ -125,7 +126,7 @@ export function simulateMatch(
   shouldStop: (state: MatchState) => boolean = () => false,
 ): MatchState {
   const {players, environment, random} = simulation;
-  const playersById = new Map(players.map(player => [player.id, player]));
+  const playersById = indexPlayersById(players);
   const opponentStrength = random.drawBetween(0.85, 1.3);
   const recorder = new MatchRecorder(initialState, environment);
   while (

@@ -5,6 +5,7 @@ import type {Player, PlayersById} from 'types/player';
 import type {MatchState} from 'types/state';
 import type {MatchRecorder} from 'operations/MatchRecorder';
 import {loadSeasonRoster} from 'operations/roster';
+import {indexPlayersById} from 'rules/playersById';
 import type {SeasonRoster} from 'stats/report';
 
 import {useStoredQuery} from './queries';
@@ -29,8 +30,5 @@ export function useMatchState(recorder: MatchRecorder): MatchState {
 }
 
 export function usePlayersById(players: readonly Player[]): PlayersById {
-  return useMemo(
-    () => new Map(players.map(player => [player.id, player])),
-    [players],
-  );
+  return useMemo(() => indexPlayersById(players), [players]);
 }

@@ -1,5 +1,5 @@
 import type {Player, PlayersById} from 'types/player';
-import {OPPONENT_ID} from 'types/rally';
+import {OPPONENT_ID, type Team} from 'types/rally';
 import type {Season} from 'types/season';
 import {translate} from 'i18n';
 
@@ -40,4 +40,11 @@ export function formatPlayerId(
 
 export function formatTeamName({teamName}: Season): string {
   return teamName || translate('common.us');
+}
+
+export function getTeamNames(
+  season: Season,
+  opponent: string,
+): Record<Team, string> {
+  return {us: formatTeamName(season), them: opponent};
 }

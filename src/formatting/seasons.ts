@@ -2,9 +2,11 @@ import type {Player} from 'types/player';
 import type {Season} from 'types/season';
 import {translate} from 'i18n';
 
-/** "Falcons · 2026". Empty details are omitted. */
-export function joinDetails(details: readonly string[]): string {
-  return details.filter(detail => detail !== '').join(' · ');
+/** "Falcons · 2026". Falsy details are omitted. */
+export function joinDetails(
+  details: readonly (string | false | undefined)[],
+): string {
+  return details.filter(Boolean).join(' · ');
 }
 
 export function describeSeason({teamName, year}: Season): string {

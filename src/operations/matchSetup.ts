@@ -1,10 +1,9 @@
-import type {Match, MatchLog, MatchRules} from 'types/match';
+import type {Match, MatchRules} from 'types/match';
 import type {Player} from 'types/player';
 import type {Refusal} from 'types/refusal';
 import type {Season} from 'types/season';
 import type {SetSetup} from 'types/set';
 import type {MatchState} from 'types/state';
-import {UnreadableMatchError} from 'repositories/errors';
 import {foldSet} from 'rules/foldSet';
 import type {LateStart} from 'rules/lateStart';
 import {
@@ -20,6 +19,7 @@ import type {MatchDetails} from 'validation/match';
 import {applyActions} from './actions/applyAction';
 import type {MatchAction} from './actions/types';
 import {createMatchState, startMatch} from './matches';
+import {findReadableLog} from './readableLog';
 import {loadSeasonRoster} from './roster';
 import type {Runtime} from './runtime';
 
@@ -86,21 +86,6 @@ async function proposeDetails(
   };
 }
 
-/** A damaged earlier match must not block a new one. */
-async function loadReadableLog(
-  {repository}: Runtime,
-  matchId: string,
-): Promise<MatchLog | undefined> {
-  try {
-    return await repository.loadMatchLog(matchId);
-  } catch (error) {
-    if (error instanceof UnreadableMatchError) {
-      return undefined;
-    }
-    throw error;
-  }
-}
-
 /** Takes the first recorded set's players, since later sets often rest the starters. */
 async function proposeLineup(
   runtime: Runtime,
@@ -108,9 +93,11 @@ async function proposeLineup(
   lastMatch: Match | undefined,
 ): Promise<LineupDraft> {
   const defaults = createLineupDraft(players);
-  const log = lastMatch && (await loadReadableLog(runtime, lastMatch.id));
+  // A damaged earlier match must not block a new one.
+  const log =
+    lastMatch && (await findReadableLog(runtime.repository, lastMatch.id));
   const firstSet = log?.sets.find(({recorded}) => recorded);
-  if (log === undefined || firstSet === undefined) {
+  if (!log || !firstSet) {
     return defaults;
   }
   const setup = proposeNextSetSetup(foldSet(firstSet, log.match), log.match);

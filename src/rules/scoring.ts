@@ -21,7 +21,7 @@ export function getTeamScore(
   return team === 'us' ? usScore : themScore;
 }
 
-export function getMaxSetCount(match: SetCountFormat): number {
+function getMaxSetCount(match: SetCountFormat): number {
   return match.format.fixedSetCount ?? match.bestOf;
 }
 

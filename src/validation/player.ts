@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {POSITIONS, type Player} from 'types/player';
 import {translate} from 'i18n';
 
-export const MAX_PLAYER_NAME_LENGTH = 60;
+const MAX_PLAYER_NAME_LENGTH = 60;
 
 export type PlayerValues = Pick<Player, 'jersey' | 'name' | 'positions'>;
 export type PlayerFormValues = PlayerValues & Pick<Player, 'active'>;

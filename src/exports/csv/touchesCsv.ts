@@ -4,6 +4,7 @@ import type {Player} from 'types/player';
 import type {Spot} from 'types/rally';
 import {translate} from 'i18n';
 import type {exportFiles} from 'i18n/en/exportFiles';
+import {indexPlayersById} from 'rules/playersById';
 import {acceptsSpot} from 'rules/rally/annotations';
 import {findZone, getSpot} from 'rules/zones';
 import type {AnalyzedMatch} from 'stats/analyzeMatch';
@@ -71,7 +72,7 @@ function formatMatchRows(
   {state, sets}: AnalyzedMatch,
   players: readonly Player[],
 ): string {
-  const playersById = new Map(players.map(player => [player.id, player]));
+  const playersById = indexPlayersById(players);
   const scoredRallies = sets
     .flatMap(({rallies}) => rallies)
     .filter(({analysis}) => analysis.cause !== null);

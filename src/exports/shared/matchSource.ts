@@ -3,7 +3,8 @@ import type {Match} from 'types/match';
 import type {PlayersById} from 'types/player';
 import type {Team} from 'types/rally';
 import type {LogEntry, MatchState} from 'types/state';
-import {formatTeamName} from 'formatting/names';
+import {getTeamNames} from 'formatting/names';
+import {indexPlayersById} from 'rules/playersById';
 import {getOtherTeam} from 'rules/scoring';
 import type {AnalyzedSet} from 'stats/analyzeMatch';
 import type {Report} from 'stats/report';
@@ -34,8 +35,8 @@ export function getMatchSource(report: Report): MatchSource {
     ...report,
     match,
     state,
-    playersById: new Map(report.players.map(player => [player.id, player])),
-    teamNames: {us: formatTeamName(report.season), them: match.opponent},
+    playersById: indexPlayersById(report.players),
+    teamNames: getTeamNames(report.season, match.opponent),
     homeTeam,
     visitingTeam: getOtherTeam(homeTeam),
   };

@@ -2,9 +2,9 @@ import {dequal} from 'dequal';
 
 import type {VersionedMatch} from 'types/backup';
 import type {MatchLog, MatchSummary} from 'types/match';
+import {findReadableLog} from 'operations/readableLog';
 import type {Repository} from 'repositories';
 import type {StoredVersion} from 'repositories/backups';
-import {UnreadableMatchError} from 'repositories/errors';
 import {foldMatch} from 'rules/foldMatch';
 import {mapPlayerIds} from 'rules/playerReferences';
 import {summarizeMatch} from 'rules/selectors';
@@ -31,21 +31,6 @@ function summarizeCopy(log: MatchLog): MatchCopySummary {
   };
 }
 
-async function findReadableLog(
-  repository: Repository,
-  matchId: string,
-): Promise<MatchLog | null> {
-  try {
-    // Parsing drops unknown fields, as it did for the incoming log.
-    return matchLogSchema.parse(await repository.loadMatchLog(matchId));
-  } catch (error) {
-    if (error instanceof UnreadableMatchError) {
-      return null;
-    }
-    throw error;
-  }
-}
-
 export async function compareMatch(
   repository: Repository,
   incoming: VersionedMatch,
@@ -61,7 +46,9 @@ export async function compareMatch(
   if (storedVersion === undefined) {
     return {...comparison, relation: 'added', storedSummary: null};
   }
-  const storedLog = await findReadableLog(repository, id);
+  const readableLog = await findReadableLog(repository, id);
+  // Parsing drops unknown fields, as it did for the incoming log.
+  const storedLog = readableLog && matchLogSchema.parse(readableLog);
   const incomingLog = mapPlayerIds(
     incoming.value,
     playerId => storedPlayerIds.get(playerId) ?? playerId,

@@ -11,6 +11,7 @@ import type {
   StoredVersion,
 } from 'repositories/backups';
 import {DamagedDatabaseError, UnreadableMatchError} from 'repositories/errors';
+import {indexPlayersById} from 'rules/playersById';
 import type {IdGenerator} from 'services/system';
 import {backupManifestSchema} from 'validation/backup';
 
@@ -107,9 +108,7 @@ export async function createBackup(
   if (stored === null) {
     throw new Error(`No season with id=${seasonId}`);
   }
-  const playersById = new Map(
-    stored.players.map(({value}) => [value.id, value]),
-  );
+  const playersById = indexPlayersById(stored.players.map(({value}) => value));
 
   const matches: SerializedMatch[] = [];
   const unreadableMatches: MatchLabel[] = [];

@@ -5,7 +5,7 @@ import type {SetScoring, TeamCounts} from 'types/match';
 import type {PlayersById} from 'types/player';
 import type {Team} from 'types/rally';
 import {usePlayersById} from 'context/match';
-import {formatPlayerId, formatTeamName} from 'formatting/names';
+import {formatPlayerId, getTeamNames} from 'formatting/names';
 import {formatScore} from 'formatting/numbers';
 import {translate} from 'i18n';
 import {applyMissedPoints, classifyScore} from 'rules/catchUp';
@@ -129,7 +129,7 @@ export function useCatchUpViewModel({
       number: set.log.index + 1,
       score: formatScore(current.usScore, current.themScore),
     }),
-    teamNames: {us: formatTeamName(season), them: match.opponent},
+    teamNames: getTeamNames(season, match.opponent),
     playersById,
     scoreFields: fields,
     serve,

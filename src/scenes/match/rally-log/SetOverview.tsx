@@ -11,6 +11,7 @@ import {LogRow} from 'components/LogRow';
 import {Text} from 'components/Text';
 import {colors} from 'configuration/colors';
 import {formatSetScore} from 'formatting/repairs';
+import {joinDetails} from 'formatting/seasons';
 import {translate} from 'i18n';
 import {findLiveSet} from 'rules/selectors';
 import type {RepairedMatch} from 'scenes/match/repair/useRepairedMatch';
@@ -46,7 +47,7 @@ function formatLineup(
     count: liberoIds.length,
     jerseys: formatJerseys(liberoIds),
   });
-  return `${formatJerseys(lineup)} · ${liberos}`;
+  return joinDetails([formatJerseys(lineup), liberos]);
 }
 
 /** The set's score, the order of the list and the starting line-up. */

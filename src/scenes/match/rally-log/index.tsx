@@ -9,6 +9,7 @@ import {Screen} from 'components/Screen';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {useOpenMatchQuery, type OpenMatch} from 'context/match';
 import {formatMatchStanding} from 'formatting/repairs';
+import {joinDetails} from 'formatting/seasons';
 import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 import {QueryScene} from 'scenes/shared/QueryContent';
@@ -98,7 +99,10 @@ function RallyLog({
   return (
     <Screen
       title={translate('rallyLog.title')}
-      subtitle={`${formatMatchStanding(match.state)} · ${match.teamNames.them}`}
+      subtitle={joinDetails([
+        formatMatchStanding(match.state),
+        match.teamNames.them,
+      ])}
       onBack={viewModel.onBack}
       actions={
         set &&

@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import type {MatchState} from 'types/state';
 import {useMatchState, usePlayersById, type OpenMatch} from 'context/match';
 import type {MatchNames} from 'formatting/logEntries';
-import {formatTeamName} from 'formatting/names';
+import {getTeamNames} from 'formatting/names';
 
 /** What every part of the Rally Log and the rally editor reads. */
 export interface RepairedMatch extends OpenMatch, MatchNames {
@@ -24,7 +24,7 @@ export function useRepairedMatch({
       players,
       state,
       playersById,
-      teamNames: {us: formatTeamName(season), them: state.log.match.opponent},
+      teamNames: getTeamNames(season, state.log.match.opponent),
     }),
     [recorder, season, players, state, playersById],
   );

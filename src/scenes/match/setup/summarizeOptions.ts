@@ -1,3 +1,4 @@
+import {joinDetails} from 'formatting/seasons';
 import {translate} from 'i18n';
 import {areRulesEdited} from 'validation/match';
 import type {MatchSetupValues} from 'validation/matchSetup';
@@ -7,7 +8,7 @@ export function summarizeOptions(values: MatchSetupValues): string {
   const {format, rules, lateStart} = values;
   const {cap, startingScore} = format.regularSet;
   const isLate = lateStart.skippedSets.length > 0 || lateStart.score.us !== '';
-  return [
+  return joinDetails([
     translate(
       areRulesEdited(rules)
         ? 'matchSetup.summary.editedRules'
@@ -24,7 +25,5 @@ export function summarizeOptions(values: MatchSetupValues): string {
     values.scrimmage && translate('matchSetup.details.scrimmage'),
     values.endingsOnly && translate('matchSetup.details.endingsOnly'),
     isLate && translate('matchSetup.lateStart.title'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import type {Player, PlayersById} from 'types/player';
 import type {Refusal} from 'types/refusal';
 import {usePlayersById} from 'context/match';
-import {translate} from 'i18n';
+import {describeAllowances} from 'formatting/allowances';
 import {createLiberoAction} from 'operations/liberoChange';
 import {checkLiberoReplacement} from 'rules/libero';
 import {
@@ -84,14 +84,10 @@ export function useSubstitutionViewModel({
   };
 
   return {
-    subtitle: [
-      translate('live.substitutionsLeft', {
-        count: countSubstitutionsLeft(current, rules),
-      }),
-      translate('live.timeoutsLeft', {
-        count: countTimeoutsLeft(current, rules, 'us'),
-      }),
-    ].join(' · '),
+    subtitle: describeAllowances(
+      countSubstitutionsLeft(current, rules),
+      countTimeoutsLeft(current, rules, 'us'),
+    ),
     playersById,
     suggestions: suggestSubstitutions(state, set)
       .filter(suggestion => playersById.get(suggestion.inId)?.active)

@@ -2,10 +2,10 @@ import {createContext, useEffect, useMemo, useSyncExternalStore} from 'react';
 
 import {usePlayersById, type OpenMatch} from 'context/match';
 import {useRequiredContext, useServices} from 'context/services';
-import {formatTeamName} from 'formatting/names';
+import type {MatchNames} from 'formatting/logEntries';
+import {getTeamNames} from 'formatting/names';
 import {LiveController} from 'scenes/match/live/model/LiveController';
 import type {LiveView} from 'scenes/match/live/model/liveView';
-import type {MatchNames} from 'scenes/match/live/model/statusText';
 
 /** A press that leaves the board or opens a dialog. Live and Practice answer it differently. */
 export type BoardCommand =
@@ -38,7 +38,7 @@ export function useBoardViewModel(
   const names = useMemo(
     () => ({
       playersById,
-      teamNames: {us: formatTeamName(season), them: opponent},
+      teamNames: getTeamNames(season, opponent),
     }),
     [playersById, season, opponent],
   );

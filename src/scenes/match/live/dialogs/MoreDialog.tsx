@@ -5,6 +5,7 @@ import {Button, type ButtonProps} from 'components/Button';
 import {Dialog} from 'components/Dialog';
 import {Toggle} from 'components/Toggle';
 import {useMatchState} from 'context/match';
+import {describeAllowances} from 'formatting/allowances';
 import {translate} from 'i18n';
 import type {MatchAction} from 'operations/actions/types';
 import {findAdjustableSet, findLiveSet} from 'rules/selectors';
@@ -119,7 +120,7 @@ export function MoreDialog({
       onPress: () => dispatchAndClose({type: 'startVideoClock'}),
     });
   }
-  const title = `${translate('live.substitutionsLeft', {count: substitutionsLeft})} · ${translate('live.timeoutsLeft', {count: timeoutsLeft.us})}`;
+  const title = describeAllowances(substitutionsLeft, timeoutsLeft.us);
   return (
     <Dialog title={title} onDismiss={onClose}>
       <View style={styles.buttonGrid}>

@@ -2,6 +2,7 @@ import {replaceEqualDeep} from '@tanstack/react-query';
 
 import type {Outcome} from 'types/rally';
 import {describeRefusal} from 'formatting/errors';
+import type {MatchNames} from 'formatting/logEntries';
 import {translate} from 'i18n';
 import type {MatchAction} from 'operations/actions/types';
 import type {MatchRecorder} from 'operations/MatchRecorder';
@@ -9,7 +10,6 @@ import {Store} from 'operations/Store';
 import type {Haptics} from 'services/system';
 
 import {buildLiveView, type LiveView} from './liveView';
-import type {MatchNames} from './statusText';
 
 /** Outcomes are disabled this long after a rally, so that a bouncing finger scores once. */
 const OUTCOME_LOCK_MS = 250;

@@ -2,6 +2,7 @@ import type {Match, MatchResult, SetSummary, TeamCounts} from 'types/match';
 import {OUTCOMES, type Outcome, type Team} from 'types/rally';
 import type {Side} from 'types/set';
 import type {MatchState, SetState} from 'types/state';
+import type {MatchNames} from 'formatting/logEntries';
 import {listAvailableLiberoIds} from 'rules/availablePlayers';
 import {findReplacedPlayerId, getServerId} from 'rules/libero';
 import {isOutcomePossible} from 'rules/outcomes';
@@ -18,7 +19,7 @@ import {countSubstitutionsLeft} from 'rules/substitutions';
 import {countTimeoutsLeft} from 'rules/timeouts';
 
 import {buildRallyView, type LatestRally, type RallyView} from './rallyView';
-import {describeStatus, type MatchNames} from './statusText';
+import {describeStatus} from './statusText';
 
 export interface ScoreboardView {
   scores: TeamCounts;

@@ -1,17 +1,11 @@
-import type {PlayersById} from 'types/player';
-import type {Team} from 'types/rally';
 import type {SetState} from 'types/state';
+import type {MatchNames} from 'formatting/logEntries';
 import {formatPlayerId} from 'formatting/names';
 import {describeRally} from 'formatting/rallies';
 import {translate} from 'i18n';
 import {getServerId} from 'rules/libero';
 
 import type {LatestRally} from './rallyView';
-
-export interface MatchNames {
-  playersById: PlayersById;
-  teamNames: Record<Team, string>;
-}
 
 function hasJustChangedSides({entries}: SetState): boolean {
   const lastEntry = entries.at(-1);

@@ -1,5 +1,6 @@
 import type {MatchRules} from 'types/match';
 import type {Conflict, LogEntry, SetState} from 'types/state';
+import {joinDetails} from 'formatting/seasons';
 import {translate} from 'i18n';
 import {getLastInsertionIndex, type LogPosition} from 'rules/logPosition';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
@@ -20,10 +21,11 @@ export function listLogItems(
 ): LogItem[] {
   return set.entries.map(entry => {
     const key = entry.event.id;
-    const warning = conflicts
-      .filter(({eventId}) => eventId === key)
-      .map(({code}) => translate(`rallyLog.conflicts.flags.${code}`))
-      .join(' · ');
+    const warning = joinDetails(
+      conflicts
+        .filter(({eventId}) => eventId === key)
+        .map(({code}) => translate(`rallyLog.conflicts.flags.${code}`)),
+    );
     if (!isRallyEntry(entry)) {
       return {type: 'event', key, entry, warning};
     }

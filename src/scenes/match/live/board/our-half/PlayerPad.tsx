@@ -4,6 +4,7 @@ import {TapFace} from 'components/TapPad/TapFace';
 import {TapTarget} from 'components/TapPad/TapTarget';
 import {Text} from 'components/Text';
 import {formatPlayer, getShortName} from 'formatting/names';
+import {joinDetails} from 'formatting/seasons';
 import {translate} from 'i18n';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
 
@@ -35,9 +36,7 @@ const PlayerLabels = memo(function PlayerLabelsView({
     const name = player
       ? getShortName(player)
       : translate('touches.unknownPlayer');
-    return [name, isSetter && translate('live.court.setter')]
-      .filter(Boolean)
-      .join(' · ');
+    return joinDetails([name, isSetter && translate('live.court.setter')]);
   };
   return (
     <>
