@@ -1,12 +1,14 @@
+import {StyleSheet} from 'react-native';
+
 import {colors} from 'configuration/colors';
 import {createStylesHook, spacing} from 'theme';
 
-export const NET_EDGE_STYLES = {
+export const NET_EDGE_STYLES = StyleSheet.create({
   top: {borderTopWidth: 5, borderTopColor: colors.text},
   right: {borderRightWidth: 5, borderRightColor: colors.text},
   bottom: {borderBottomWidth: 5, borderBottomColor: colors.text},
   left: {borderLeftWidth: 5, borderLeftColor: colors.text},
-} as const;
+});
 
 export const useStyles = createStylesHook(({isTablet}) => {
   const cellGap = isTablet ? spacing.sm : spacing.xs;

@@ -19,24 +19,19 @@ interface LabeledPadProps<Id extends string> extends Omit<
   onPress: (controlId: Id) => void;
 }
 
-function LabeledPadView<Id extends string>({
+const PadLabel = memo(function PadLabelView({
   label,
   icon: Icon,
-  tone = 'dark',
-  onPress,
-  faceStyle,
-  ...padProps
-}: LabeledPadProps<Id>): ReactElement {
+  color,
+}: {
+  label: string;
+  icon: LucideIcon | undefined;
+  color: string;
+}): ReactElement {
   const styles = useStyles();
   const {iconSize} = useTokens();
-  const color = getLabelColor(tone);
   return (
-    <TapPad
-      {...padProps}
-      accessibilityLabel={label}
-      tone={tone}
-      onPress={() => onPress(padProps.controlId)}
-      faceStyle={[styles.labeledFace, faceStyle]}>
+    <>
       {Icon && <Icon size={iconSize} color={color} aria-hidden />}
       <Text
         variant="button"
@@ -46,6 +41,27 @@ function LabeledPadView<Id extends string>({
         style={[styles.label, {color}]}>
         {label}
       </Text>
+    </>
+  );
+});
+
+function LabeledPadView<Id extends string>({
+  label,
+  icon,
+  tone = 'dark',
+  onPress,
+  faceStyle,
+  ...padProps
+}: LabeledPadProps<Id>): ReactElement {
+  const styles = useStyles();
+  return (
+    <TapPad
+      {...padProps}
+      accessibilityLabel={label}
+      tone={tone}
+      onPress={() => onPress(padProps.controlId)}
+      faceStyle={[styles.labeledFace, faceStyle]}>
+      <PadLabel label={label} icon={icon} color={getLabelColor(tone)} />
     </TapPad>
   );
 }

@@ -1,4 +1,4 @@
-import {createContext, useContext, type ReactElement} from 'react';
+import {createContext, memo, useContext, type ReactElement} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -20,7 +20,7 @@ const DEFAULT_MAX_FONT_SCALE = 2;
 /** Caps system text scaling for a subtree that cannot scroll. */
 export const MaxFontScaleContext = createContext(DEFAULT_MAX_FONT_SCALE);
 
-export function Text({
+export const Text = memo(function TextView({
   variant = 'body',
   tone = 'normal',
   align,
@@ -40,4 +40,4 @@ export function Text({
       ]}
     />
   );
-}
+});

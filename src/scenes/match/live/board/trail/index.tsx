@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {formatToucher, formatTouchKind} from 'formatting/touches';
@@ -12,16 +12,19 @@ import {TouchChip} from './TouchChip';
 
 const MIN_SLOT_COUNT = 4;
 
+const EmptySlot = memo(function EmptySlotView(): ReactElement {
+  return <View style={useStyles().emptySlot} />;
+});
+
 /** Shows the newest touches that fit. The first slot then stands for the earlier ones. */
 function TouchChips({slotCount}: {slotCount: number}): ReactElement[] {
-  const styles = useStyles();
   const {playersById} = useBoard();
   const trail = useLiveView(view => view.trail);
   const overflowCount = Math.max(0, trail.length - slotCount);
   return Array.from({length: slotCount}, (_value, slotIndex) => {
     const touch = trail[overflowCount + slotIndex];
     if (touch === undefined) {
-      return <View key={slotIndex} style={styles.emptySlot} />;
+      return <EmptySlot key={slotIndex} />;
     }
     const isOverflowSlot = overflowCount > 0 && slotIndex === 0;
     return (
