@@ -1,5 +1,3 @@
-import {toPng} from 'html-to-image';
-
 import {colors} from 'configuration/colors';
 import type {
   CachedFile,
@@ -57,11 +55,14 @@ export const fileSender: FileSender = {
 
 export const viewCapture: ViewCapture = {
   // Under react-native-web a View's ref is its DOM element.
-  captureView: async (view, fileName) => ({
-    uri: await toPng(view as unknown as HTMLElement, {
-      backgroundColor: colors.page,
-    }),
-    fileName,
-    mimeType: 'image/png',
-  }),
+  async captureView(view, fileName) {
+    const {toPng} = await import('html-to-image');
+    return {
+      uri: await toPng(view as unknown as HTMLElement, {
+        backgroundColor: colors.page,
+      }),
+      fileName,
+      mimeType: 'image/png',
+    };
+  },
 };
