@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 
 import {App} from '../../App';
+import {preventMouseEmulationOnGestures} from './mouseEmulation';
 import {createBrowserServices} from './services';
 
 const container = document.getElementById('root');
@@ -22,6 +23,7 @@ function renderApp(): Promise<never> {
   return new Promise(() => {});
 }
 
+preventMouseEmulationOnGestures();
 navigator.locks.request(DATABASE_LOCK_NAME, {ifAvailable: true}, lock => {
   if (lock !== null) {
     return renderApp();
