@@ -4,7 +4,7 @@ import {openSqlRepository} from 'data/sqlite';
 import type {SqlDatabase} from 'data/sqlite/database';
 import type {Storage} from 'services/storage';
 
-import {readDatabaseFile} from './databaseFile';
+import {DATABASE_FILE_NAME, readDatabaseFile} from './databaseFile';
 
 declare global {
   interface Window {
@@ -13,7 +13,6 @@ declare global {
   }
 }
 
-const DATABASE_FILE_NAME = 'rallybook.sqlite';
 const DATABASE_MIME_TYPE = 'application/vnd.sqlite3';
 
 async function openDatabase(): Promise<SqlDatabase> {
@@ -35,7 +34,7 @@ export function createStorage(urlParameters: URLSearchParams): Storage {
       return repository;
     },
     async copyDatabaseFile() {
-      const bytes = await readDatabaseFile(DATABASE_FILE_NAME);
+      const bytes = await readDatabaseFile();
       return {
         uri: URL.createObjectURL(new Blob([bytes], {type: DATABASE_MIME_TYPE})),
         fileName: DATABASE_FILE_NAME,
