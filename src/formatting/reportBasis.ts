@@ -30,7 +30,7 @@ export function describeReportSubject({
   const setStates = sets.map(({state}) => state);
   const setScores =
     scope === 'set'
-      ? setStates.map(formatSetScore).join(', ')
+      ? setStates.map(formatNumberedSetScore).join(', ')
       : formatSetSummaries(setStates.map(summarizeSet));
   const heading = joinDetails([
     translate('reports.basis.teams', {
@@ -43,7 +43,7 @@ export function describeReportSubject({
 }
 
 /** "Set 2: 25–20". */
-export function formatSetScore({log, current}: SetState): string {
+export function formatNumberedSetScore({log, current}: SetState): string {
   return translate('reports.basis.setScore', {
     number: log.index + 1,
     score: formatScore(current.usScore, current.themScore),

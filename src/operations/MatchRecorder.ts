@@ -55,12 +55,6 @@ export class MatchRecorder extends Store<MatchState> {
     return null;
   }
 
-  canUndo(): boolean {
-    return (
-      this.history.length > 0 || removeLastStep(this.getState().log) !== null
-    );
-  }
-
   /** Takes back this launch's actions of any kind, then the stored log one step at a time. */
   undo(): UndoneStep | null {
     const state = this.getState();

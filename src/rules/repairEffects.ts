@@ -2,6 +2,7 @@ import type {Conflict, MatchState, SetState} from 'types/state';
 
 import {findConflicts} from './conflicts';
 import {foldMatch} from './foldMatch';
+import {hasSameScore} from './sameScore';
 
 export interface RepairEffects {
   before: MatchState;
@@ -47,9 +48,7 @@ export function getRepairEffects(
     after,
     setBefore,
     setAfter,
-    changesScore:
-      setBefore.current.usScore !== setAfter.current.usScore ||
-      setBefore.current.themScore !== setAfter.current.themScore,
+    changesScore: !hasSameScore(setBefore.current, setAfter.current),
     changesSetResult:
       setBefore.winner !== setAfter.winner ||
       setBefore.status !== setAfter.status,

@@ -50,10 +50,6 @@ export function getFullyRecordedAttack({
   };
 }
 
-export function getHittingEfficiency(counts: PlayerCounts): Ratio {
-  return getAttackEfficiency(getFullyRecordedAttack(counts));
-}
-
 export function countRatedBalls({byRating}: RatingCounts): number {
   return byRating.reduce((sum, count) => sum + count, 0);
 }

@@ -1,5 +1,6 @@
 import type {Team} from 'types/rally';
 import type {SetSnapshot, SetState} from 'types/state';
+import {hasSameScore} from 'rules/sameScore';
 
 import type {AnalyzedSet} from './analyzeMatch';
 import {listScoredPoints, splitIntoRuns} from './scoredPoints';
@@ -56,8 +57,7 @@ function listHighlightedRuns(set: AnalyzedSet): ScoringRun[] {
 export function buildScoreFlow(set: AnalyzedSet): ScoreFlow {
   const {entries, current} = set.state;
   const scoringEntries = entries.filter(
-    ({before, after}) =>
-      before.usScore !== after.usScore || before.themScore !== after.themScore,
+    ({before, after}) => !hasSameScore(before, after),
   );
   const start = scoringEntries[0]?.before ?? current;
   return {

@@ -1,5 +1,6 @@
 import type {Team} from 'types/rally';
 import type {SetSnapshot} from 'types/state';
+import {hasSameScore} from 'rules/sameScore';
 
 import type {AnalyzedSet} from './analyzeMatch';
 import type {PointCause} from './totals';
@@ -35,8 +36,8 @@ export function splitIntoSequences(
   points.forEach((point, index) => {
     const previous = points[index - 1];
     if (
-      previous?.after.usScore === point.before.usScore &&
-      previous.after.themScore === point.before.themScore &&
+      previous !== undefined &&
+      hasSameScore(previous.after, point.before) &&
       canContinue(previous, point)
     ) {
       sequences.at(-1)?.push(point);

@@ -68,7 +68,7 @@ describe('any sequence of actions', () => {
           expected.sets.at(-1).current,
         ]);
       }
-      expect(recorder.canUndo()).toBe(false);
+      expect(recorder.undo()).toBeNull();
     });
   });
 
@@ -91,9 +91,10 @@ describe('any sequence of actions', () => {
         createSimulatedEnvironment(),
       );
 
-      while (relaunched.canUndo()) {
-        relaunched.undo();
-      }
+      let undoneStep;
+      do {
+        undoneStep = relaunched.undo();
+      } while (undoneStep !== null);
 
       expect(relaunched.getState()).toMatchObject({
         status: 'live',

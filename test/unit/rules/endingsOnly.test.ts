@@ -1,9 +1,6 @@
-import {formatEfficiency} from 'formatting/numbers';
-import {
-  getHittingEfficiency,
-  getRatingAverage,
-  getRatioValue,
-} from 'stats/ratios';
+import {formatMeasure} from 'formatting/measures';
+import {PLAYER_STATISTICS} from 'stats/playerStatistics';
+import {getRatingAverage, getRatioValue} from 'stats/ratios';
 
 import {getPlayerCounts, playEvents} from '../../support/matches';
 import {formatCredits, playRally} from '../../support/rallyNotation';
@@ -56,7 +53,9 @@ test('endings add kills and leave efficiency to the fully recorded rallies', () 
 
   const counts = getPlayerCounts(recorder, 12);
   expect(counts.attack.kills).toBe(3);
-  expect(formatEfficiency(getHittingEfficiency(counts))).toBe('.500');
+  expect(formatMeasure(PLAYER_STATISTICS.efficiency(counts, counts))).toBe(
+    '.500',
+  );
 });
 
 test('endings alone give no efficiency', () => {
@@ -65,7 +64,7 @@ test('endings alone give no efficiency', () => {
     12,
   );
 
-  expect(formatEfficiency(getHittingEfficiency(counts))).toBe('—');
+  expect(formatMeasure(PLAYER_STATISTICS.efficiency(counts, counts))).toBe('—');
 });
 
 test('an ace recorded as an ending leaves the serve rating unchanged', () => {

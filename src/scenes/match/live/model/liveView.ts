@@ -6,7 +6,7 @@ import type {MatchNames} from 'formatting/logEntries';
 import {listAvailableLiberoIds} from 'rules/availablePlayers';
 import {findReplacedPlayerId, getServerId} from 'rules/libero';
 import {isOutcomePossible} from 'rules/outcomes';
-import {analyzeRally, getRallyContext} from 'rules/rally/analyzeRally';
+import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import {hasSameScore} from 'rules/sameScore';
 import {getMatchResult} from 'rules/scoring';
 import {
@@ -77,11 +77,9 @@ function analyzeLatestRally(set: SetState, {rules}: Match): LatestRally | null {
   if (entry === null || !hasSameScore(entry.after, set.current)) {
     return null;
   }
-  const context = getRallyContext(entry, set.log, rules);
   return {
     rally: entry.event,
-    context,
-    analysis: analyzeRally(entry.event, context),
+    analysis: analyzeRallyEntry(entry, set.log, rules),
   };
 }
 

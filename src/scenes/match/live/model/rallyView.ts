@@ -1,4 +1,4 @@
-import type {RallyAnalysis, RallyContext} from 'types/analysis';
+import type {RallyAnalysis} from 'types/analysis';
 import type {PassRating, Rally, Spot, Team} from 'types/rally';
 import type {TouchSummary} from 'formatting/touches';
 import {
@@ -13,7 +13,6 @@ import {getSpot} from 'rules/zones';
 /** The open rally, or else the last finished one. */
 export interface LatestRally {
   rally: Rally;
-  context: RallyContext;
   analysis: RallyAnalysis;
 }
 
@@ -103,15 +102,11 @@ function buildTrail({analysis}: LatestRally): TrailTouch[] {
   );
 }
 
-function buildTrailShortcut({
-  rally,
-  context,
-  analysis,
-}: LatestRally): TrailShortcut {
+function buildTrailShortcut({rally, analysis}: LatestRally): TrailShortcut {
   const alternative = findAlternativeReading(
     rally,
     analysis,
-    context.frontRowIds,
+    analysis.context.frontRowIds,
   );
   if (alternative) {
     return {type: 'alternative', rallyId: rally.id, ...alternative};

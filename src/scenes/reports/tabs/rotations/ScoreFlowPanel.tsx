@@ -5,7 +5,7 @@ import {Panel} from 'components/Panel';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useServices} from 'context/services';
-import {formatSetScore} from 'formatting/reportBasis';
+import {formatNumberedSetScore} from 'formatting/reportBasis';
 import {formatRunScore, formatRunStart} from 'formatting/scoreFlow';
 import {translate} from 'i18n';
 import {useOpenMetric} from 'scenes/reports/tabs/useOpenMetric';
@@ -34,7 +34,7 @@ export function ScoreFlowPanel({report}: {report: Report}): ReactElement {
         height={getScoreFlowHeight(flows.length)}
         accessibilityLabel={[
           title,
-          ...flows.map(({set}) => formatSetScore(set)),
+          ...flows.map(({set}) => formatNumberedSetScore(set)),
         ].join('. ')}
       />
       <View style={styles.runs}>

@@ -3,7 +3,7 @@ import type {EChartsOption, LineSeriesOption} from 'echarts';
 import {TEAMS, type Team} from 'types/rally';
 import {colors} from 'configuration/colors';
 import {formatRunScore} from 'formatting/scoreFlow';
-import {formatSetScore} from 'formatting/reportBasis';
+import {formatNumberedSetScore} from 'formatting/reportBasis';
 import {translate} from 'i18n';
 import {getFlowPoint, type ScoreFlow} from 'stats/scoreFlow';
 
@@ -113,7 +113,7 @@ export function buildScoreFlowOption(
       max: maxLead,
       interval: maxLead,
       axisLine: {show: false},
-      name: formatSetScore(set),
+      name: formatNumberedSetScore(set),
       nameGap: 20,
       nameTextStyle: {align: 'left', color: colors.text, fontSize: 14},
     })),
