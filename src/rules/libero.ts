@@ -60,8 +60,8 @@ function isDueToServe(snapshot: SetSnapshot, playerId: string): boolean {
 }
 
 /**
- * The player whom the libero is replacing, or null while she is off court.
- * Being derived from the rotation, her entries and exits need no events.
+ * The player whom the libero is replacing, or null while the libero is off court.
+ * Being derived from the rotation, the entries and exits need no events.
  */
 export function findReplacedPlayerId(snapshot: SetSnapshot): string | null {
   if (snapshot.activeLiberoId === null) {
@@ -102,8 +102,8 @@ export function checkLiberoReplacement(
 }
 
 /**
- * The `liberoForIds` that result from putting her in for `playerId`, or from
- * taking her off (null). Players now in the front row or on the bench keep her.
+ * The `liberoForIds` that result from putting the libero in for `playerId`, or from
+ * taking the libero off (null). Players now in the front row or on the bench stay listed.
  */
 export function learnLiberoForIds(
   snapshot: SetSnapshot,
@@ -151,7 +151,7 @@ export function applyLiberoChange(
   };
 }
 
-/** A libero's serve fixes her serving slot and shows whom she replaces. */
+/** A libero's serve fixes the serving slot and shows who is replaced. */
 export function applyLiberoServe(
   snapshot: SetSnapshot,
   liberoId: string,

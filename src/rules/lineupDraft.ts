@@ -108,7 +108,7 @@ export function swapSlots(
   return {...draft, lineup};
 }
 
-/** The libero plays for an incoming player exactly when she played for the outgoing one. */
+/** `inId` is in the result exactly when `outId` is in `liberoForIds`. */
 function transferLiberoRole(
   liberoForIds: readonly string[],
   outId: string,

@@ -38,7 +38,7 @@ export interface MailDraft {
 
 /** Each method also resolves when the user cancels; a rejection is a real failure. */
 export interface FileSender {
-  shareFile(file: CachedFile): Promise<'shared' | 'cancelled'>;
+  shareFile(file: CachedFile): Promise<'shared' | 'canceled'>;
   composeMail(draft: MailDraft): Promise<'opened' | 'noMailAccount'>;
   printPdf(file: CachedFile): Promise<void>;
 }

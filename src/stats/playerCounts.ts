@@ -21,7 +21,7 @@ export interface PlayerCounts {
   receptionAttack: AttackCounts;
   transitionAttack: AttackCounts;
   attacksBlocked: number;
-  /** Attack attempts that followed a team-mate's set. */
+  /** Attack attempts that followed a teammate's set. */
   setsReceived: number;
   setAttempts: number;
   assists: number;

@@ -19,9 +19,9 @@ export interface LiberoChange {
   type: 'liberoChange';
   id: string;
   liberoId: string;
-  /** The player she came in for at this moment, if any. */
+  /** The player the libero came in for at this moment, if any. */
   replacedId: string | null;
-  /** The players she replaces from now on, in order of priority. */
+  /** The players the libero replaces from now on, in order of priority. */
   liberoForIds: string[];
 }
 

@@ -13,7 +13,7 @@ export interface SetSnapshot {
   lineup: readonly string[];
   activeLiberoId: string | null;
   liberoForIds: readonly string[];
-  /** The one slot from which a libero may serve, fixed by her first serve. */
+  /** The one slot from which a libero may serve, fixed by the first such serve. */
   liberoServingSlot: number | null;
   /** True while a libero is the latest server from `liberoServingSlot`. */
   liberoHoldsServe: boolean;

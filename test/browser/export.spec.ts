@@ -42,7 +42,7 @@ const readXmlTexts = (page, xml, selector) =>
     [xml, selector],
   );
 
-test('acceptance 10: a rally recorded at 42 s starts at 42 s in the video export', async ({
+test('acceptance: a rally recorded at 42 s starts at 42 s in the video export', async ({
   page,
 }) => {
   await openLiveMatch(page);

@@ -22,7 +22,7 @@ const getReplacedPlayer = page =>
   page.getByRole('button').filter({hasText: 'Libero in'});
 const SIDE_OUT = ['serve-error', 'opp serve-error'];
 
-test('the libero leaves before the front row and returns after the middle serves, with no taps of her own', async ({
+test('the libero leaves before the front row and returns after the middle serves, with no extra taps', async ({
   page,
 }) => {
   await expect(getReplacedPlayer(page)).toHaveAccessibleName('21 Reyes');
@@ -44,7 +44,7 @@ test('a libero change by hand offers back-row players only', async ({page}) => {
   ]);
 });
 
-test('the libero learns her players from one change', async ({page}) => {
+test('one libero change is remembered', async ({page}) => {
   await chooseFromMore(page, 'Libero');
   await pressButtons(page, 'In for 7 Novak');
   await expect(getReplacedPlayer(page)).toHaveAccessibleName('7 Novak');

@@ -116,7 +116,7 @@ test.describe('the short form', () => {
     await expect(getPlayerButton(page, 7)).toContainText('Libero in');
   });
 
-  test('acceptance 6: with side switching off, set 2 keeps the same side', async ({
+  test('acceptance: with side switching off, set 2 keeps the same side', async ({
     page,
   }) => {
     await getSwitch(page, 'Switch sides').click();

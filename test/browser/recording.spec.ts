@@ -24,9 +24,7 @@ async function getCenter(locator) {
   return {x: x + width / 2, y: y + height / 2};
 }
 
-test('acceptance 5: a set goes on at 25–24 and ends at 26–24', async ({
-  page,
-}) => {
+test('acceptance: a set goes on at 25–24 and ends at 26–24', async ({page}) => {
   await tapToScore(page, 25, 24);
   await expect(getButton(page, 'Next set')).toBeHidden();
   await tapRallies(page, 'kill');
@@ -34,7 +32,7 @@ test('acceptance 5: a set goes on at 25–24 and ends at 26–24', async ({
   await expect(getVisibleText(page, 'Set 1 to Falcons')).toBeVisible();
 });
 
-test('acceptance 8: Undo reverts the score, the rotation and the server mark', async ({
+test('acceptance: Undo reverts the score, the rotation and the server mark', async ({
   page,
 }) => {
   await tapRallies(page, 'serve-error', 'opp 3 5 12 kill');

@@ -39,7 +39,7 @@ async function openFinalReports(page) {
     .click();
 }
 
-test('acceptance 7: 5 kills and 2 errors in 10 attacks show .300 in the box score', async ({
+test('acceptance: 5 kills and 2 errors in 10 attacks show .300 in the box score', async ({
   page,
 }) => {
   await openLiveReports(

@@ -28,7 +28,7 @@ async function chooseRosterFile(page, buffer) {
   ).setFiles({name: 'roster.csv', mimeType: 'text/csv', buffer});
 }
 
-test('acceptance 1: an empty app shows the prompt, and a season can be created', async ({
+test('acceptance: an empty app shows the prompt, and a season can be created', async ({
   page,
 }) => {
   await page.goto('/');
@@ -40,7 +40,7 @@ test('acceptance 1: an empty app shows the prompt, and a season can be created',
   ).toBeVisible();
 });
 
-test('acceptance 2: five players cannot start a match', async ({page}) => {
+test('acceptance: five players cannot start a match', async ({page}) => {
   await page.goto('/');
   await createSeason(page);
   await addPlayers(page, SAMPLE_ROSTER.slice(0, 5));

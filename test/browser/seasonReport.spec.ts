@@ -52,7 +52,7 @@ const expectMatchCount = (page, matchCount) =>
     page.getByText(`Sample season · ${matchCount} final match`),
   ).toBeVisible();
 
-test('acceptance 9: 3 of 10 and 7 of 10 give .500 on 20 attempts', async ({
+test('acceptance: 3 of 10 and 7 of 10 give .500 on 20 attempts', async ({
   page,
 }) => {
   await launchIntoSeason(page);
@@ -62,7 +62,7 @@ test('acceptance 9: 3 of 10 and 7 of 10 give .500 on 20 attempts', async ({
   await expectHitting(page, 20, '.500');
 });
 
-test('acceptance 9: 3 of 10 and 14 of 20 give .567, not their average of .500', async ({
+test('acceptance: 3 of 10 and 14 of 20 give .567, not their average of .500', async ({
   page,
 }) => {
   await launchIntoSeason(page);

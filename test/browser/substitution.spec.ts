@@ -58,7 +58,7 @@ test('Undo takes a substitution back', async ({page}) => {
   await expect(getPlayerButton(page, 12)).toBeVisible();
 });
 
-test('acceptance 12: a 16th substitution is refused with a message', async ({
+test('acceptance: a 16th substitution is refused with a message', async ({
   page,
 }) => {
   await makeSubstitutions(page, 15);

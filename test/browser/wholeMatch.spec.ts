@@ -92,7 +92,7 @@ test('a match tapped from an empty app, with a mistake undone, gives the same bo
   ]);
 });
 
-test('acceptance 3: an ace scores, credits the server and keeps the rotation', async ({
+test('acceptance: an ace scores, credits the server and keeps the rotation', async ({
   page,
 }) => {
   await openLiveMatch(page);
@@ -103,7 +103,7 @@ test('acceptance 3: an ace scores, credits the server and keeps the rotation', a
   await expectBoxScoreCells(page, ['5 Lund, Aces: 1']);
 });
 
-test('acceptance 4: a side-out rotates us and credits the pass, the set and the kill', async ({
+test('acceptance: a side-out rotates us and credits the pass, the set and the kill', async ({
   page,
 }) => {
   await openSampleMatchSetup(page);
@@ -120,7 +120,7 @@ test('acceptance 4: a side-out rotates us and credits the pass, the set and the 
   ]);
 });
 
-test('acceptance 11: a relaunch reopens Live with the same score and the open rally', async ({
+test('acceptance: a relaunch reopens Live with the same score and the open rally', async ({
   page,
 }) => {
   await interceptDatabase(page);

@@ -21,14 +21,14 @@ async function pressButtons(...names) {
   }
 }
 
-describe('a cancelled share', () => {
+describe('a canceled share', () => {
   let device;
 
   beforeEach(async () => {
     device = await createSeasonDevice();
     await addFinalMatch(device);
     const {fileSender} = renderApp(device.repository);
-    fileSender.shareFile.mockResolvedValue('cancelled');
+    fileSender.shareFile.mockResolvedValue('canceled');
     await pressButtons('Back up now', 'Back up season: Fall');
     await findText('Not backed up yet');
   });

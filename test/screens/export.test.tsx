@@ -72,8 +72,8 @@ test('a failure names its cause', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a cancelled share is not an error', async () => {
-  services.fileSender.shareFile.mockResolvedValue('cancelled');
+test('a canceled share is not an error', async () => {
+  services.fileSender.shareFile.mockResolvedValue('canceled');
   await pressLabel('Box score CSV');
   await expectCall(
     services.fileSender.shareFile,

@@ -196,7 +196,7 @@ describe('leaving', () => {
     expect((await loadRally()).outcome).toBe('kill');
   });
 
-  test('a cancelled deletion keeps the rally', async () => {
+  test('a canceled deletion keeps the rally', async () => {
     const loadRally = await editRally('kill');
     await pressButtons('Delete rally', 'Cancel');
     expect((await loadRally()).outcome).toBe('kill');

@@ -70,7 +70,7 @@ test('a player whom no match names is deleted', async () => {
   expect(await screen.findByText('11 players')).toBeVisible();
 });
 
-test('a cancelled deletion keeps the player', async () => {
+test('a canceled deletion keeps the player', async () => {
   const {repository} = await openSeasonTab('Roster');
   await pressButtons(/Priya Raman/, 'Delete player', 'Cancel');
   expect(await repository.listPlayers(TEST_SEASON.id)).toHaveLength(12);

@@ -26,8 +26,8 @@ export const backup = {
     noSeasons: 'Nothing to back up yet. Create a season, or restore one.',
     sharedTitle: 'Backup shared',
     shared: '%{fileName} holds the roster and %{matches}.',
-    cancelledTitle: 'Not backed up yet',
-    cancelled: 'It counts as a backup once the file is saved or sent.',
+    canceledTitle: 'Not backed up yet',
+    canceled: 'It counts as a backup once the file is saved or sent.',
     confirmSaved: 'I saved or sent it',
     failedTitle: 'The backup did not finish',
     leftOutTitle: {

@@ -39,7 +39,7 @@ export type AnnotationAction =
 export type CourtAction =
   | {type: 'substitutePlayer'; outId: string; inId: string; injury: boolean}
   | {type: 'recordTimeout'; team: Team}
-  /** `replacedId` null takes her off; `alternateId` is a front-row player whom she will also replace. */
+  /** `replacedId` null takes the libero off; `alternateId` is a front-row player to be replaced too. */
   | {
       type: 'changeLibero';
       liberoId: string;

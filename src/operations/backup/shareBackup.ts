@@ -10,7 +10,7 @@ import type {Services} from 'services';
 import {createBackup, type BackupScope} from './createBackup';
 
 export interface SharedBackup {
-  status: 'shared' | 'cancelled';
+  status: 'shared' | 'canceled';
   fileName: string;
   matches: MatchRevision[];
   unreadableMatches: MatchLabel[];

@@ -14,7 +14,7 @@ import {PAPER_SIZES, type ExportSettings} from './settings';
 type PdfChoiceId = 'mailPdf' | 'sharePdf' | 'print';
 export type ExportChoiceId = PdfChoiceId | TextFormatId;
 
-/** 'done' includes a sheet that the user cancelled. */
+/** 'done' includes a sheet that the user canceled. */
 export type SendResult = 'done' | 'noMailAccount';
 
 function listFileNameParts({scope, season, matches}: Report): string[] {

@@ -20,7 +20,7 @@ const shareFile: FileSender['shareFile'] = async ({uri, mimeType}) => {
     failOnCancel: false,
   });
   // Android reports success only if the receiving app sets a result; otherwise a share looks like a dismissal.
-  return success ? 'shared' : 'cancelled';
+  return success ? 'shared' : 'canceled';
 };
 
 const composeIosMail: FileSender['composeMail'] = async draft => {

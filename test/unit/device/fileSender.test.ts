@@ -30,7 +30,7 @@ describe('shareFile', () => {
   test('resolves when the user dismisses the sheet', async () => {
     RNShare.open.mockResolvedValue({success: false, message: 'CANCELED'});
 
-    expect(await fileSender.shareFile(PDF_FILE)).toBe('cancelled');
+    expect(await fileSender.shareFile(PDF_FILE)).toBe('canceled');
   });
 
   test('rejects when the sheet fails', async () => {

@@ -332,7 +332,7 @@ export const WORKED_RALLIES = [
     point: 'us',
   },
   {
-    name: 'Blocker plays her own touch',
+    name: 'Blocker plays their own touch',
     serves: 'us',
     taps: 'S opp/3 MB MB S OH kill',
     kinds: 'serve, attack, block, dig, set, attack',

@@ -17,13 +17,13 @@ export function ResultNotices({
   onConfirmSaved,
 }: ResultNoticesProps): ReactElement {
   const {status, fileName, matches, unreadableMatches} = result;
-  if (status === 'cancelled') {
-    // Android reports a completed share as cancelled unless the receiving app sets a result.
+  if (status === 'canceled') {
+    // Android reports a completed share as canceled unless the receiving app sets a result.
     return (
       <Notice
         tone="warning"
-        title={translate('backup.create.cancelledTitle')}
-        message={translate('backup.create.cancelled')}
+        title={translate('backup.create.canceledTitle')}
+        message={translate('backup.create.canceled')}
         action={
           <Button
             tone="outline"

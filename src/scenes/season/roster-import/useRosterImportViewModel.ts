@@ -74,7 +74,7 @@ export function useRosterImportViewModel({
     addPlayers(runtime, season.id, details),
   );
 
-  /** `result` is null when the file picker was cancelled. */
+  /** `result` is null when the file picker was canceled. */
   const showReadResult = (result: RosterReadResult | null): void => {
     setFailureMessage(result && 'refusal' in result ? result.refusal : null);
     setRows(result && 'rows' in result ? result.rows : null);

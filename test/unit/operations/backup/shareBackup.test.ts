@@ -45,8 +45,8 @@ test('a shared file backs its matches up', async () => {
   expect(await listIdsWithoutBackup(device)).toEqual([]);
 });
 
-test('a cancelled share is not a backup', async () => {
-  await shareSeason(async () => 'cancelled');
+test('a canceled share is not a backup', async () => {
+  await shareSeason(async () => 'canceled');
 
   expect(await listIdsWithoutBackup(device)).toEqual([matchId]);
 });
