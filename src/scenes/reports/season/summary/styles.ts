@@ -21,7 +21,7 @@ export const useStyles = createStylesHook(({isWide, panelPadding}) => ({
   },
   recordDetails: {flex: 1},
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1, paddingHorizontal: spacing.md},
+  button: {flexGrow: isWide ? 0 : 1, paddingHorizontal: spacing.md},
   playerButton: {
     minWidth: isWide ? '15%' : '31.5%',
     maxWidth: '100%',
