@@ -23,8 +23,8 @@ export function describeReportSubject({
     return joinDetails([
       team,
       season.name,
-      ...listSharedNames(matches),
       translate('reports.basis.matches', {count: matches.length}),
+      ...listSharedNames(matches),
     ]);
   }
   const setStates = sets.map(({state}) => state);
