@@ -1,6 +1,6 @@
 import {translate} from 'i18n';
 
-import {joinDetails} from './seasons';
+import {joinDetails} from './details';
 
 /** "11 subs left · 1 timeout left". */
 export function describeAllowances(

@@ -5,7 +5,7 @@ import type {Metric} from 'stats/metrics';
 import type {SpotFilter} from 'stats/spots';
 
 import {formatPlayerId} from './names';
-import {joinDetails} from './seasons';
+import {joinDetails} from './details';
 import {formatSpotResult, formatZone} from './spots';
 import {formatOpponentKey} from './tables/playerTable';
 

@@ -3,7 +3,7 @@ import {translate} from 'i18n';
 import type {AnalyzedRally} from 'stats/countRally';
 
 import {formatElapsedTime} from './dates';
-import {joinDetails} from './seasons';
+import {joinDetails} from './details';
 import {formatTouch} from './touches';
 
 /** "#5 served · Rot 3". */

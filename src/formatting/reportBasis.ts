@@ -7,7 +7,7 @@ import {formatMatchDate} from './dates';
 import {formatTeamName} from './names';
 import {formatScore} from './numbers';
 import {listSharedNames} from './seasonReport';
-import {joinDetails} from './seasons';
+import {joinDetails} from './details';
 import {formatSetSummaries} from './setSummaries';
 
 /** The teams and date with the set scores on a second line, or the team, season and match count. */

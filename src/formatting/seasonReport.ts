@@ -8,7 +8,7 @@ import {formatShortDate} from './dates';
 import {formatMeasureCounts} from './measures';
 import {formatPlayer} from './names';
 import {formatScore} from './numbers';
-import {joinDetails} from './seasons';
+import {joinDetails} from './details';
 
 /** "8–3", or "8–3–1" with a draw. */
 export function formatRecord({results}: SeasonRecord): string {

@@ -2,12 +2,7 @@ import type {Player} from 'types/player';
 import type {Season} from 'types/season';
 import {translate} from 'i18n';
 
-/** "Falcons · 2026". Falsy details are omitted. */
-export function joinDetails(
-  details: readonly (string | false | undefined)[],
-): string {
-  return details.filter(Boolean).join(' · ');
-}
+import {joinDetails} from './details';
 
 export function describeSeason({teamName, year}: Season): string {
   return joinDetails([teamName, String(year)]);

@@ -8,7 +8,7 @@ import {
   describeRecordScope,
   listSharedNames,
 } from 'formatting/seasonReport';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {formatSetSummaries} from 'formatting/setSummaries';
 import {buildBoxScoreTable} from 'formatting/tables/boxScoreTable';
 import {

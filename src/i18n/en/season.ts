@@ -13,6 +13,7 @@ export const season = {
   match: {
     live: 'Live',
     setup: 'Setup',
+    damaged: 'Damaged',
     settings: 'Settings for %{opponent}, %{date}',
   },
   form: {

@@ -3,7 +3,7 @@ import {ActivityIndicator, View} from 'react-native';
 
 import {Text} from 'components/Text';
 import {colors} from 'configuration/colors';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import type {Progress} from 'operations/timeSlices';
 

@@ -1,5 +1,6 @@
 import {formatMatchDate} from 'formatting/dates';
-import {describeSeason, joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
+import {describeSeason} from 'formatting/seasons';
 import {translate} from 'i18n';
 import type {BackupScope} from 'operations/backup/createBackup';
 import type {Runtime} from 'operations/runtime';

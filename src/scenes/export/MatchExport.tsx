@@ -5,7 +5,7 @@ import {Notice} from 'components/Notice';
 import {Panel} from 'components/Panel';
 import {useMatchState, type OpenMatch} from 'context/match';
 import {formatMatchDate} from 'formatting/dates';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import type {ExportSettings} from 'operations/sending/settings';
 import {ResultConflictNotice} from 'scenes/shared/ResultConflictNotice';

@@ -4,7 +4,7 @@ import {useMemo, type ReactElement} from 'react';
 import {EmptyState} from 'components/EmptyState';
 import {Screen} from 'components/Screen';
 import {listSharedNames} from 'formatting/seasonReport';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import type {AnalyzedMatches} from 'operations/seasonReport';
 import type {ExportSettings} from 'operations/sending/settings';

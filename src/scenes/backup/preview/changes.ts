@@ -1,11 +1,11 @@
 import type {Player} from 'types/player';
 import type {Season} from 'types/season';
 import {formatMatchLabel} from 'formatting/matchLabels';
+import {joinDetails} from 'formatting/details';
 import {
   describePositions,
   describeSeason,
   formatRosterName,
-  joinDetails,
 } from 'formatting/seasons';
 import {formatSetSummaries} from 'formatting/setSummaries';
 import {translate} from 'i18n';

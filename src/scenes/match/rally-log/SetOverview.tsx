@@ -11,7 +11,7 @@ import {LogRow} from 'components/LogRow';
 import {Text} from 'components/Text';
 import {colors} from 'configuration/colors';
 import {formatSetScore} from 'formatting/repairs';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {findLiveSet} from 'rules/selectors';
 import type {RepairedMatch} from 'scenes/match/repair/useRepairedMatch';

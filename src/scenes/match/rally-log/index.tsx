@@ -9,7 +9,7 @@ import {Screen} from 'components/Screen';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {useOpenMatchQuery, type OpenMatch} from 'context/match';
 import {formatMatchStanding} from 'formatting/repairs';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 import {QueryScene} from 'scenes/shared/QueryContent';

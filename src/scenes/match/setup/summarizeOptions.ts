@@ -1,4 +1,4 @@
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {areRulesEdited} from 'validation/match';
 import type {MatchSetupValues} from 'validation/matchSetup';

@@ -10,7 +10,7 @@ import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {useOpenMatchQuery, type OpenMatch} from 'context/match';
 import {formatMatchDate} from 'formatting/dates';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {ReportTabs} from 'scenes/reports/tabs';
 import type {SceneProps} from 'scenes/routes';

@@ -7,7 +7,7 @@ import {usePlayersById} from 'context/match';
 import {useStoredQuery} from 'context/queries';
 import {formatMatchDate} from 'formatting/dates';
 import {describeMetric} from 'formatting/metrics';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {
   loadMetricRallies,

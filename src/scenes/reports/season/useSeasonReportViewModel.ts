@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 
 import {describeSeasonFilter} from 'formatting/seasonReport';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import type {AnalyzedMatch} from 'stats/analyzeMatch';
 import {buildSeasonReport, type Report, type SeasonRoster} from 'stats/report';

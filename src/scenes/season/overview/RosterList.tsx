@@ -5,11 +5,8 @@ import {EmptyState} from 'components/EmptyState';
 import {JerseyBadge} from 'components/JerseyBadge';
 import {ListRow} from 'components/ListRow';
 import {Text} from 'components/Text';
-import {
-  describePositions,
-  formatRosterName,
-  joinDetails,
-} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
+import {describePositions, formatRosterName} from 'formatting/seasons';
 import {translate} from 'i18n';
 
 import {CardList} from './card-list';

@@ -2,7 +2,7 @@ import type {ClassifiedTouch} from 'types/analysis';
 import type {PlayersById} from 'types/player';
 import {UNKNOWN_PLAYER_ID, type Rally, type Spot} from 'types/rally';
 import {formatPlayerId} from 'formatting/names';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {acceptsSpot} from 'rules/rally/annotations';
 import {findZone, getSpot} from 'rules/zones';

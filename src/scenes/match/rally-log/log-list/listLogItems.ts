@@ -1,6 +1,6 @@
 import type {MatchRules} from 'types/match';
 import type {Conflict, LogEntry, SetState} from 'types/state';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {getLastInsertionIndex, type LogPosition} from 'rules/logPosition';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Panel} from 'components/Panel';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {ChipRow} from 'scenes/reports/tabs/parts/chip-row';
 import {SpotChart} from 'scenes/reports/tabs/parts/spot-chart';

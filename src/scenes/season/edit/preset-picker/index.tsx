@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {RULE_PRESET_IDS, type MatchRules, type RulePresetId} from 'types/match';
 import {ListRow} from 'components/ListRow';
 import {colors} from 'configuration/colors';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {RULE_PRESETS} from 'rules/presets';
 import {useTokens} from 'theme';

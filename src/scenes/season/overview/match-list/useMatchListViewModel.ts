@@ -4,6 +4,7 @@ import {useCallback} from 'react';
 
 import type {MatchSummary} from 'types/match';
 import {useStoredQuery} from 'context/queries';
+import type {MatchListItem} from 'repositories';
 import type {SceneNavigation} from 'scenes/routes';
 
 const ROUTES_BY_STATUS = {
@@ -13,7 +14,7 @@ const ROUTES_BY_STATUS = {
 } as const;
 
 interface MatchListViewModel {
-  matchesQuery: UseQueryResult<MatchSummary[]>;
+  matchesQuery: UseQueryResult<MatchListItem[]>;
   onOpenMatch: (match: MatchSummary) => void;
   onOpenSettings: (match: MatchSummary) => void;
 }

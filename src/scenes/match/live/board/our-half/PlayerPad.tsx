@@ -4,7 +4,7 @@ import {TapFace} from 'components/TapPad/TapFace';
 import {TapTarget} from 'components/TapPad/TapTarget';
 import {Text} from 'components/Text';
 import {formatPlayer, getShortName} from 'formatting/names';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
 

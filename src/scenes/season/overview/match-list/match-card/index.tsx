@@ -8,9 +8,10 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {formatMatchDate} from 'formatting/dates';
 import {formatScore} from 'formatting/numbers';
-import {joinDetails} from 'formatting/seasons';
+import {joinDetails} from 'formatting/details';
 import {formatSetSummary} from 'formatting/setSummaries';
 import {translate} from 'i18n';
+import type {MatchListItem} from 'repositories';
 import {getMatchResult} from 'rules/scoring';
 
 import {useStyles} from './styles';
@@ -21,10 +22,11 @@ const STATUS_BADGES = {
   draw: {labelKey: 'volleyball.results.draw', tone: 'warning'},
   live: {labelKey: 'season.match.live', tone: 'normal'},
   setup: {labelKey: 'season.match.setup', tone: 'muted'},
+  damaged: {labelKey: 'season.match.damaged', tone: 'warning'},
 } as const;
 
 interface MatchCardProps {
-  match: MatchSummary;
+  match: MatchListItem;
   onOpen: (match: MatchSummary) => void;
   onOpenSettings: (match: MatchSummary) => void;
 }
@@ -51,8 +53,8 @@ export const MatchCard = memo(function MatchCardView({
   const styles = useStyles();
   const {status, setsWon} = match;
   const isLive = status === 'live';
-  const badge =
-    STATUS_BADGES[status === 'final' ? getMatchResult(setsWon) : status];
+  const standing = status === 'final' ? getMatchResult(setsWon) : status;
+  const badge = STATUS_BADGES[match.isUnreadable ? 'damaged' : standing];
   const opponent = match.opponent || translate('volleyball.opponent');
   const date = formatMatchDate(match.date);
   const tags = joinDetails([
@@ -69,7 +71,11 @@ export const MatchCard = memo(function MatchCardView({
             <Text variant="label" tone={badge.tone} style={styles.badgeLabel}>
               {translate(badge.labelKey)}
             </Text>
-            <Text variant="title">{formatScore(setsWon.us, setsWon.them)}</Text>
+            {!match.isUnreadable && (
+              <Text variant="title">
+                {formatScore(setsWon.us, setsWon.them)}
+              </Text>
+            )}
           </View>
           <View style={styles.details}>
             <Text variant="heading" numberOfLines={2}>
