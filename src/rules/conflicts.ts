@@ -1,4 +1,3 @@
-import {IMPLIED_SERVER_ID, OPPONENT_ID, UNKNOWN_PLAYER_ID} from 'types/rally';
 import type {
   Conflict,
   ConflictCode,
@@ -7,11 +6,10 @@ import type {
   SetState,
 } from 'types/state';
 
+import {isRosterPlayerId} from './playerReferences';
 import {countSetsWon, findSetWinner, isMatchDecided} from './scoring';
 import {alignWithRally} from './serving';
 import {checkCourtPresence} from './substitutions';
-
-const NON_ROSTER_IDS = [OPPONENT_ID, UNKNOWN_PLAYER_ID, IMPLIED_SERVER_ID];
 
 function listEntryConflicts(
   {event, before}: LogEntry,
@@ -34,12 +32,13 @@ function listEntryConflicts(
     if (alignWithRally(before, event) !== before) {
       codes.push('serveOrder');
     }
-    const allowedIds = [
-      ...before.lineup,
-      ...set.log.liberoIds,
-      ...NON_ROSTER_IDS,
-    ];
-    if (event.touches.some(({playerId}) => !allowedIds.includes(playerId))) {
+    const allowedIds = [...before.lineup, ...set.log.liberoIds];
+    if (
+      event.touches.some(
+        ({playerId}) =>
+          isRosterPlayerId(playerId) && !allowedIds.includes(playerId),
+      )
+    ) {
       codes.push('playerNotOnCourt');
     }
   }

@@ -3,13 +3,13 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {Button} from 'components/Button';
-import {Screen} from 'components/Screen';
+import {FormScreen} from 'components/FormScreen';
 import {Text} from 'components/Text';
 import {useTokens} from 'theme';
 
 import {useStyles} from './styles';
 
-interface FormScreenProps {
+interface TwoPaneFormProps {
   title: string;
   subtitle: string;
   dialog: ReactNode;
@@ -27,7 +27,7 @@ interface FormScreenProps {
 }
 
 /** Two panes, side by side in a wide window and stacked otherwise, and a pinned submit button. */
-export function FormScreen({
+export function TwoPaneForm({
   title,
   subtitle,
   dialog,
@@ -39,7 +39,7 @@ export function FormScreen({
   disabledReason = null,
   isSubmitting = false,
   onSubmit,
-}: FormScreenProps): ReactElement {
+}: TwoPaneFormProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const {isWide, isLandscape} = useTokens();
@@ -53,21 +53,18 @@ export function FormScreen({
     />
   );
   const footerText = disabledReason ?? submitSummary;
-  const footer = (
+  const portraitNotice = (
     <>
       {notice}
-      <View style={styles.submitRow}>
-        {footerText ? (
-          <Text
-            variant="label"
-            tone={disabledReason === null ? 'muted' : 'gold'}
-            align="center"
-            accessibilityLiveRegion="polite">
-            {footerText}
-          </Text>
-        ) : null}
-        {submitButton}
-      </View>
+      {footerText ? (
+        <Text
+          variant="label"
+          tone={disabledReason === null ? 'muted' : 'gold'}
+          align="center"
+          accessibilityLiveRegion="polite">
+          {footerText}
+        </Text>
+      ) : null}
     </>
   );
   const renderPane = (content: ReactNode): ReactElement => (
@@ -80,13 +77,12 @@ export function FormScreen({
     </ScrollView>
   );
   return (
-    <Screen
+    <FormScreen
       title={title}
       subtitle={isLandscape ? (disabledReason ?? subtitle) : subtitle}
       onBack={navigation.goBack}
-      // A landscape window has no height to spare for a footer.
-      actions={isLandscape && submitButton}
-      footer={isLandscape ? notice : footer}
+      submitButtons={submitButton}
+      notice={isLandscape ? notice : portraitNotice}
       dialog={dialog}
       scrolls={!isWide}>
       {isWide ? (
@@ -100,6 +96,6 @@ export function FormScreen({
           {secondPane}
         </>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,20 +1,12 @@
-import {createStylesHook, radii, spacing} from 'theme';
+import {createStylesHook, radii} from 'theme';
 
 export const useStyles = createStylesHook(
-  ({isTablet, isLandscape, isWide, sectionGap}) => ({
+  ({isTablet, isLandscape, sectionGap}) => ({
     panes: {flex: 1, flexDirection: 'row', gap: sectionGap},
     pane: {flex: 1},
     paneContent: {gap: sectionGap},
-    submitRow: isWide
-      ? {
-          flexDirection: 'row',
-          flexWrap: 'wrap',
-          alignItems: 'center',
-          justifyContent: 'flex-end',
-          gap: spacing.lg,
-        }
-      : {gap: spacing.xs},
     submitButton: {
+      flexGrow: 1,
       minWidth: isTablet ? 220 : 140,
       borderRadius: isLandscape ? radii.tile : radii.control,
     },

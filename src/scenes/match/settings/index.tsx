@@ -8,7 +8,7 @@ import {Notice} from 'components/Notice';
 import {Panel} from 'components/Panel';
 import {useOpenMatchQuery, type OpenMatch} from 'context/match';
 import {translate} from 'i18n';
-import {FormScreen} from 'scenes/match/form-screen';
+import {TwoPaneForm} from 'scenes/match/form-screen';
 import {DetailsPanel} from 'scenes/match/match-form/DetailsPanel';
 import {FormatPanel} from 'scenes/match/match-form/FormatPanel';
 import {MatchPanel} from 'scenes/match/match-form/MatchPanel';
@@ -46,7 +46,7 @@ function MatchSettingsForm({
   );
   return (
     <FormProvider {...viewModel.form}>
-      <FormScreen
+      <TwoPaneForm
         title={translate('matchSetup.settings.title')}
         subtitle={match.opponent}
         dialog={guard.dialog ?? effectsDialog ?? deleteDialog}

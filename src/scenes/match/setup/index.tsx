@@ -5,7 +5,7 @@ import {Notice} from 'components/Notice';
 import {useStoredQuery} from 'context/queries';
 import {translate} from 'i18n';
 import {proposeMatch, type MatchProposal} from 'operations/matchSetup';
-import {FormScreen} from 'scenes/match/form-screen';
+import {TwoPaneForm} from 'scenes/match/form-screen';
 import {LineupPanel} from 'scenes/match/lineup-editor/LineupPanel';
 import {ServePanel} from 'scenes/match/lineup-editor/ServePanel';
 import {MatchPanel} from 'scenes/match/match-form/MatchPanel';
@@ -20,7 +20,7 @@ function MatchSetupForm({proposal}: {proposal: MatchProposal}): ReactElement {
   const {editor, isMidSet, errorMessage} = viewModel;
   return (
     <FormProvider {...viewModel.form}>
-      <FormScreen
+      <TwoPaneForm
         title={translate('matchSetup.title')}
         subtitle={proposal.season.name}
         dialog={viewModel.discardDialog}

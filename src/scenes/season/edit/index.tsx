@@ -11,7 +11,7 @@ import {FormTextField} from 'components/TextField/FormTextField';
 import {translate} from 'i18n';
 import type {SeasonListItem} from 'repositories';
 import type {SceneProps} from 'scenes/routes';
-import {FormScreen} from 'scenes/season/shared/form-screen';
+import {FormScreen} from 'components/FormScreen';
 import {QueryScene} from 'scenes/shared/QueryContent';
 
 import {PresetPicker} from './preset-picker';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useSeasonRosterQuery} from 'context/queries';
 import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
-import {FormScreen} from 'scenes/season/shared/form-screen';
+import {FormScreen} from 'components/FormScreen';
 import {QueryScene} from 'scenes/shared/QueryContent';
 import type {SeasonRoster} from 'stats/report';
 

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
 
 import {toggleValue} from 'components/ChoiceGroup';
+import {useAndroidBackButton} from 'components/Dialog/useAndroidBackButton';
 import {useStoredMutation} from 'context/queries';
 import {useServices} from 'context/services';
 import {describeSaveFailure, getErrorMessage} from 'formatting/errors';
@@ -54,6 +55,7 @@ export function useRosterImportViewModel({
   const [excludedRowNumbers, setExcludedRowNumbers] = useState<number[]>([]);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const discardGuard = useDiscardGuard(pastedText.trim() !== '');
+  useAndroidBackButton(rows === null ? null : () => setRows(null));
   const previewRows = useMemo(
     () => rows && checkRows(rows, players, excludedRowNumbers),
     [rows, players, excludedRowNumbers],

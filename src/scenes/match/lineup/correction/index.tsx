@@ -4,7 +4,7 @@ import type {SetLog} from 'types/set';
 import {Notice} from 'components/Notice';
 import type {OpenMatch} from 'context/match';
 import {translate} from 'i18n';
-import {FormScreen} from 'scenes/match/form-screen';
+import {TwoPaneForm} from 'scenes/match/form-screen';
 import {LineupPanel} from 'scenes/match/lineup-editor/LineupPanel';
 import {ServePanel} from 'scenes/match/lineup-editor/ServePanel';
 import {RefusalNotice} from 'scenes/shared/RefusalNotice';
@@ -30,7 +30,7 @@ export function LineupCorrection({
     />
   );
   return (
-    <FormScreen
+    <TwoPaneForm
       title={translate('lineup.title', {number: set.index + 1})}
       subtitle={translate('lineup.correction.subtitle')}
       dialog={viewModel.discardDialog ?? conflictsDialog}

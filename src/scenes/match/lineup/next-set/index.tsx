@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import type {OpenMatch} from 'context/match';
 import {formatScore} from 'formatting/numbers';
 import {translate} from 'i18n';
-import {FormScreen} from 'scenes/match/form-screen';
+import {TwoPaneForm} from 'scenes/match/form-screen';
 import {LineupPanel} from 'scenes/match/lineup-editor/LineupPanel';
 import {ServePanel} from 'scenes/match/lineup-editor/ServePanel';
 import {SetFacts} from 'scenes/match/timeout/set-facts';
@@ -23,7 +23,7 @@ export function NextSetLineup({
   const {match} = state.log;
   const number = setIndex + 1;
   return (
-    <FormScreen
+    <TwoPaneForm
       title={translate('lineup.title', {number})}
       subtitle={translate('lineup.setsWon', {
         score: formatScore(state.setsWon.us, state.setsWon.them),

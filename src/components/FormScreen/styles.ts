@@ -1,9 +1,9 @@
 import {createStylesHook, spacing} from 'theme';
 
-export const useStyles = createStylesHook(({isWide}) => ({
+export const useStyles = createStylesHook(({isLandscape}) => ({
   buttonRow: {
     flexDirection: 'row',
     gap: spacing.sm,
-    paddingHorizontal: isWide ? 6 : 0,
+    paddingHorizontal: isLandscape ? 6 : 0,
   },
 }));

@@ -12,38 +12,40 @@ interface FormScreenProps extends Omit<
   'footer'
 > {
   submitButtons: ReactNode;
-  failureMessage: string | null;
+  failureMessage?: string | null;
+  /** Pinned below the content. */
+  notice?: ReactNode;
 }
 
-/** A wide window holds `submitButtons` in its header, which leaves room for the fields above a landscape keyboard. */
+/** A landscape window holds `submitButtons` in its header, which leaves room for the fields above the keyboard. */
 export function FormScreen({
   submitButtons,
   failureMessage,
+  notice,
   actions,
   ...screenProps
 }: FormScreenProps): ReactElement {
   const styles = useStyles();
-  const {isWide} = useTokens();
+  const {isLandscape} = useTokens();
   const buttonRow = <View style={styles.buttonRow}>{submitButtons}</View>;
-  const failureNotice = failureMessage ? (
-    <Notice tone="error" message={failureMessage} />
-  ) : null;
+  const hasFooter = Boolean(failureMessage || notice) || !isLandscape;
   return (
     <Screen
       {...screenProps}
       actions={
         <>
           {actions}
-          {isWide && buttonRow}
+          {isLandscape && buttonRow}
         </>
       }
       footer={
-        isWide ? (
-          failureNotice
-        ) : (
+        hasFooter && (
           <>
-            {failureNotice}
-            {buttonRow}
+            {failureMessage ? (
+              <Notice tone="error" message={failureMessage} />
+            ) : null}
+            {notice}
+            {!isLandscape && buttonRow}
           </>
         )
       }
