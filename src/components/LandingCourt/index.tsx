@@ -29,7 +29,8 @@ interface LandingCourtProps {
   title: string;
   hint?: string;
   spot: Spot | null;
-  disabled?: boolean;
+  /** Dims the prompt. Taps are still reported. */
+  isIdle?: boolean;
   onSpot: (spot: Spot) => void;
   /** Must give the court a size. */
   style?: StyleProp<ViewStyle>;
@@ -66,17 +67,15 @@ export function LandingCourt({
   title,
   hint,
   spot,
-  disabled = false,
+  isIdle = false,
   onSpot,
   style,
 }: LandingCourtProps): ReactElement {
   const styles = useStyles();
   const tapHandlerRef = useRef<TapHandler>(null);
   useLayoutEffect(() => {
-    tapHandlerRef.current = disabled
-      ? null
-      : point => onSpot(convertTapToSpot(point, netEdge));
-  }, [disabled, netEdge, onSpot]);
+    tapHandlerRef.current = point => onSpot(convertTapToSpot(point, netEdge));
+  }, [netEdge, onSpot]);
   const {top, right, bottom, left} = getCourtInsets(netEdge);
   const courtPosition = {
     top: convertToPercentage(top),
@@ -97,7 +96,7 @@ export function LandingCourt({
         style={[
           styles.court,
           styles[half],
-          !disabled && styles.activeCourt,
+          !isIdle && styles.activeCourt,
           NET_EDGE_STYLES[netEdge],
           courtPosition,
         ]}>
@@ -105,7 +104,7 @@ export function LandingCourt({
         <View style={[styles.layer, styles.caption]}>
           <Text
             variant="button"
-            tone={disabled ? 'muted' : 'gold'}
+            tone={isIdle ? 'muted' : 'gold'}
             align="center">
             {title}
           </Text>

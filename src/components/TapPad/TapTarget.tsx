@@ -14,6 +14,8 @@ export interface TapTargetProps {
   accessibilityHint?: string;
   onPress: () => void;
   disabled?: boolean;
+  /** Calls `onPress` even while `disabled`, for a handler that checks newer state than was rendered. */
+  alwaysPressable?: boolean;
   selected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -28,6 +30,7 @@ export function TapTarget({
   accessibilityHint,
   onPress,
   disabled = false,
+  alwaysPressable = false,
   selected,
   style,
   children,
@@ -50,7 +53,9 @@ export function TapTarget({
       activeOpacity={disabled ? 1 : 0.6}
       animationDuration={0}
       // A tap enables or disables many pads, and the `disabled` prop would reconfigure each one's gesture handler.
-      onPress={disabled ? undefined : () => runGuided(onPress)}
+      onPress={
+        disabled && !alwaysPressable ? undefined : () => runGuided(onPress)
+      }
       style={[styles.target, style]}>
       {children}
     </Touchable>

@@ -33,3 +33,33 @@ test('another tap unlocks the outcomes at once', () => {
   controller.recordOutcome('ace');
   expect(getScore(recorder)).toEqual([2, 0]);
 });
+
+describe('after a touch', () => {
+  beforeEach(() => {
+    jest.advanceTimersByTime(250);
+    controller.dispatch({type: 'recordTouch', playerId: getPlayerId(5)});
+  });
+
+  test('the tapped pad shows at once', () => {
+    expect(controller.getState().lastTappedPlayerId).toBe(getPlayerId(5));
+  });
+
+  test('the rating prompt follows after the next frame', () => {
+    jest.advanceTimersByTime(20);
+    expect(controller.getState().ratingPrompt).toEqual({
+      passerId: null,
+      rating: null,
+    });
+  });
+
+  test('a rating pressed before its prompt is drawn counts', () => {
+    controller.answerPrompt({type: 'ratePass', rating: 2});
+    expect(controller.getState().ratingPrompt.rating).toBe(2);
+  });
+});
+
+test('a press on an idle prompt changes nothing', () => {
+  const view = controller.getState();
+  controller.answerPrompt({type: 'ratePass', rating: 2});
+  expect(controller.getState()).toBe(view);
+});

@@ -2,9 +2,10 @@ import {replaceEqualDeep} from '@tanstack/react-query';
 
 import type {Outcome} from 'types/rally';
 import {describeRefusal} from 'formatting/errors';
+import {runAfterPaint} from './runAfterPaint';
 import type {MatchNames} from 'formatting/logEntries';
 import {translate} from 'i18n';
-import type {MatchAction} from 'operations/actions/types';
+import type {AnnotationAction, MatchAction} from 'operations/actions/types';
 import type {MatchRecorder} from 'operations/MatchRecorder';
 import {Store} from 'operations/Store';
 import type {Haptics} from 'services/system';
@@ -20,6 +21,8 @@ export class LiveController extends Store<LiveView> {
   private readonly names: MatchNames;
   private readonly haptics: Haptics;
   private outcomeLockTimer: ReturnType<typeof setTimeout> | null = null;
+  private defersPrompts = false;
+  private cancelDeferredPrompts: (() => void) | undefined;
 
   constructor(recorder: MatchRecorder, names: MatchNames, haptics: Haptics) {
     super(buildLiveView(recorder.getState(), names));
@@ -30,18 +33,32 @@ export class LiveController extends Store<LiveView> {
 
   /** Follows the recorder, which other scenes change too. Returns the function that disconnects. */
   connect(): () => void {
-    const unsubscribe = this.recorder.subscribe(() => this.publishView());
+    const unsubscribe = this.recorder.subscribe(() =>
+      this.defersPrompts ? this.publishTouch() : this.publishView(),
+    );
     this.publishView();
     return () => {
       unsubscribe();
+      this.cancelDeferredPrompts?.();
       this.unlockOutcomes();
     };
   }
 
   dispatch(action: MatchAction): void {
     this.haptics.confirmTap();
+    // A touch that ends the outcome lock must enable the outcomes at once.
+    this.defersPrompts =
+      action.type === 'recordTouch' && this.outcomeLockTimer === null;
     this.unlockOutcomes();
     this.applyAction(action);
+    this.defersPrompts = false;
+  }
+
+  /** A prompt is drawn a frame after the touch that opens it, so the recorder decides whether a press on it counts. */
+  answerPrompt(action: AnnotationAction): void {
+    if (typeof this.recorder.preview(action) !== 'string') {
+      this.dispatch(action);
+    }
   }
 
   readonly recordOutcome = (outcome: Outcome): void => {
@@ -94,8 +111,20 @@ export class LiveController extends Store<LiveView> {
     }
   }
 
+  /** Shows the tapped pad and the trail in this frame, and the prompts that follow from the touch in the next. */
+  private publishTouch(): void {
+    const {trail, lastTappedPlayerId} = buildLiveView(
+      this.recorder.getState(),
+      this.names,
+    );
+    this.setState({...this.getState(), trail, lastTappedPlayerId});
+    this.cancelDeferredPrompts?.();
+    this.cancelDeferredPrompts = runAfterPaint(() => this.publishView());
+  }
+
   /** `message` replaces the status text until the next change. Unchanged slices keep their identity. */
   private publishView(message?: string): void {
+    this.cancelDeferredPrompts?.();
     const view = buildLiveView(this.recorder.getState(), this.names);
     this.setState(
       replaceEqualDeep(this.getState(), {

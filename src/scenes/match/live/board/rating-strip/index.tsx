@@ -28,8 +28,9 @@ const RatingPad = memo(function RatingPadView({
       accessibilityLabel={translate('live.rating.option', {rating})}
       tone={isSelected ? 'light' : 'dark'}
       disabled={!isEnabled}
+      alwaysPressable
       selected={isSelected}
-      onPress={() => controller.dispatch({type: 'ratePass', rating})}
+      onPress={() => controller.answerPrompt({type: 'ratePass', rating})}
       faceStyle={isEnabled && !isSelected && styles.promptingFace}>
       <Text variant="title" tone={isSelected ? 'onLight' : 'normal'}>
         {rating}

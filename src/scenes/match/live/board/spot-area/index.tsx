@@ -35,9 +35,9 @@ function SpotPicker(): ReactElement {
           : 'live.spot.optional',
       )}
       spot={prompt?.spot ?? null}
-      disabled={prompt === null}
+      isIdle={prompt === null}
       onSpot={spot =>
-        runGuided(() => controller.dispatch({type: 'markSpot', spot}))
+        runGuided(() => controller.answerPrompt({type: 'markSpot', spot}))
       }
       style={[styles.fill, isTarget && GUIDE_HIGHLIGHT]}
     />

@@ -18,8 +18,9 @@ export function Shortcut(): ReactElement {
           label={translate('live.trail.sentFree')}
           tone={shortcut.isSelected ? 'light' : 'outline'}
           disabled={!shortcut.isEnabled}
+          alwaysPressable
           selected={shortcut.isSelected}
-          onPress={() => controller.dispatch({type: 'toggleSentFree'})}
+          onPress={() => controller.answerPrompt({type: 'toggleSentFree'})}
         />
       );
     case 'alternative': {
