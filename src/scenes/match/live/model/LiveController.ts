@@ -21,8 +21,8 @@ export class LiveController extends Store<LiveView> {
   private readonly names: MatchNames;
   private readonly haptics: Haptics;
   private outcomeLockTimer: ReturnType<typeof setTimeout> | null = null;
-  private defersPrompts = false;
-  private cancelDeferredPrompts: (() => void) | undefined;
+  private defersView = false;
+  private cancelDeferredView: (() => void) | undefined;
 
   constructor(recorder: MatchRecorder, names: MatchNames, haptics: Haptics) {
     super(buildLiveView(recorder.getState(), names));
@@ -33,25 +33,29 @@ export class LiveController extends Store<LiveView> {
 
   /** Follows the recorder, which other scenes change too. Returns the function that disconnects. */
   connect(): () => void {
-    const unsubscribe = this.recorder.subscribe(() =>
-      this.defersPrompts ? this.publishTouch() : this.publishView(),
-    );
+    const unsubscribe = this.recorder.subscribe(() => {
+      if (!this.defersView) {
+        this.publishView();
+      }
+    });
     this.publishView();
     return () => {
       unsubscribe();
-      this.cancelDeferredPrompts?.();
+      this.cancelDeferredView?.();
       this.unlockOutcomes();
     };
   }
 
   dispatch(action: MatchAction): void {
     this.haptics.confirmTap();
-    // A touch that ends the outcome lock must enable the outcomes at once.
-    this.defersPrompts =
-      action.type === 'recordTouch' && this.outcomeLockTimer === null;
+    const wasLocked = this.outcomeLockTimer !== null;
     this.unlockOutcomes();
-    this.applyAction(action);
-    this.defersPrompts = false;
+    // A touch that ends the outcome lock must enable the outcomes at once.
+    if (action.type === 'recordTouch' && !wasLocked) {
+      this.recordTouch(action);
+    } else {
+      this.applyAction(action);
+    }
   }
 
   /** A prompt is drawn a frame after the touch that opens it, so the recorder decides whether a press on it counts. */
@@ -111,20 +115,21 @@ export class LiveController extends Store<LiveView> {
     }
   }
 
-  /** Shows the tapped pad and the trail in this frame, and the prompts that follow from the touch in the next. */
-  private publishTouch(): void {
-    const {trail, lastTappedPlayerId} = buildLiveView(
-      this.recorder.getState(),
-      this.names,
-    );
-    this.setState({...this.getState(), trail, lastTappedPlayerId});
-    this.cancelDeferredPrompts?.();
-    this.cancelDeferredPrompts = runAfterPaint(() => this.publishView());
+  /** Marks the tapped pad in this frame. The trail and the prompts follow in the next. */
+  private recordTouch(
+    action: Extract<MatchAction, {type: 'recordTouch'}>,
+  ): void {
+    this.setState({...this.getState(), lastTappedPlayerId: action.playerId});
+    this.cancelDeferredView?.();
+    this.cancelDeferredView = runAfterPaint(() => this.publishView());
+    this.defersView = true;
+    this.applyAction(action);
+    this.defersView = false;
   }
 
   /** `message` replaces the status text until the next change. Unchanged slices keep their identity. */
   private publishView(message?: string): void {
-    this.cancelDeferredPrompts?.();
+    this.cancelDeferredView?.();
     const view = buildLiveView(this.recorder.getState(), this.names);
     this.setState(
       replaceEqualDeep(this.getState(), {

@@ -74,6 +74,7 @@ function PlayerFace(props: PlayerPadProps): ReactElement {
   );
   return (
     <TapFace
+      testID={isLastTapped ? 'last-tapped' : undefined}
       controlId={playerId}
       style={[
         isLibero && styles.liberoFace,
