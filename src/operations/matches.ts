@@ -4,7 +4,7 @@ import type {Season} from 'types/season';
 import type {MatchState} from 'types/state';
 import {formatIsoDate} from 'formatting/dates';
 import {foldMatch} from 'rules/foldMatch';
-import {DEFAULT_FORMAT, RULE_PRESETS} from 'rules/presets';
+import {DEFAULT_MATCH_SETTINGS, RULE_PRESETS} from 'rules/presets';
 
 import {applyActions} from './actions/applyAction';
 import type {
@@ -24,17 +24,8 @@ export function createMatchState(
   const match: Match = {
     opponent: '',
     date: formatIsoDate(now),
-    bestOf: 3,
-    format: DEFAULT_FORMAT,
+    ...DEFAULT_MATCH_SETTINGS,
     rules: RULE_PRESETS[season.rulePresetId],
-    switchSides: true,
-    venue: 'home',
-    tournament: '',
-    scrimmage: false,
-    endingsOnly: false,
-    videoEnabled: false,
-    videoStartAt: null,
-    endedManually: false,
     ...details,
     id: ids.createId(),
     seasonId: season.id,

@@ -1,4 +1,4 @@
-import type {MatchFormat, MatchRules, RulePresetId} from 'types/match';
+import type {Match, MatchFormat, MatchRules, RulePresetId} from 'types/match';
 
 const STANDARD_RULES: MatchRules = {
   presetId: 'standard',
@@ -41,3 +41,17 @@ export const DEFAULT_FORMAT: MatchFormat = {
   regularSet: {target: 25, cap: null, startingScore: 0},
   decidingSet: {target: 15, cap: null, startingScore: 0},
 };
+
+export const DEFAULT_MATCH_SETTINGS = {
+  bestOf: 3,
+  format: DEFAULT_FORMAT,
+  rules: STANDARD_RULES,
+  switchSides: true,
+  venue: 'home',
+  tournament: '',
+  scrimmage: false,
+  endingsOnly: false,
+  videoEnabled: false,
+  videoStartAt: null,
+  endedManually: false,
+} satisfies Partial<Match>;

@@ -2,7 +2,7 @@ import type {MatchSummary} from 'types/match';
 import type {MatchListItem} from 'repositories';
 import {UnreadableMatchError} from 'repositories/errors';
 import {foldMatch} from 'rules/foldMatch';
-import {DEFAULT_FORMAT, RULE_PRESETS} from 'rules/presets';
+import {DEFAULT_MATCH_SETTINGS} from 'rules/presets';
 import {summarizeMatch} from 'rules/selectors';
 import {tryParseJson} from 'validation/json';
 import {matchSummarySchema} from 'validation/matchLog';
@@ -27,17 +27,7 @@ function createFallbackSummary(
   return {
     ...match,
     seasonId,
-    bestOf: 3,
-    format: DEFAULT_FORMAT,
-    rules: RULE_PRESETS.standard,
-    switchSides: true,
-    venue: 'home',
-    tournament: '',
-    scrimmage: false,
-    endingsOnly: false,
-    videoEnabled: false,
-    videoStartAt: null,
-    endedManually: false,
+    ...DEFAULT_MATCH_SETTINGS,
     createdAt: new Date(0).toISOString(),
     status: 'setup',
     setScores: [],

@@ -52,7 +52,7 @@ export async function tapRallies(page, ...rallies) {
   }
 }
 
-export async function getScore(page) {
+async function getScore(page) {
   return [
     Number(await page.getByTestId('score-us').textContent()),
     Number(await page.getByTestId('score-them').textContent()),
