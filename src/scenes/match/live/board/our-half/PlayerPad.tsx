@@ -77,6 +77,7 @@ function PlayerFace(props: PlayerPadProps): ReactElement {
       testID={isLastTapped ? 'last-tapped' : undefined}
       controlId={playerId}
       style={[
+        styles.playerFace,
         isLibero && styles.liberoFace,
         isReplaced && styles.replacedFace,
         isServing && styles.servingFace,

@@ -21,15 +21,16 @@ export const useStyles = createStylesHook(({padGap, isTablet, isLandscape}) => {
     players: {flex: 1, gap: padGap},
     benchPads: {flexBasis: fixedSizes.bench, flexShrink: 1, gap: padGap},
     court: {flex: 1, minWidth: 112},
-    liberoFace: {borderWidth: 2, borderColor: colors.libero},
+    // One border width in every state, so that marking a tap needs no layout.
+    playerFace: {borderWidth: 2},
+    liberoFace: {borderColor: colors.libero},
     replacedFace: {
       borderStyle: 'dashed',
       borderColor: colors.libero,
       backgroundColor: colors.transparent,
     },
-    servingFace: {borderWidth: 2, borderColor: colors.accentBright},
+    servingFace: {borderColor: colors.accentBright},
     tappedFace: {
-      borderWidth: 2,
       borderStyle: 'solid',
       borderColor: colors.text,
       backgroundColor: colors.tileRaised,
