@@ -4,10 +4,11 @@ import type {Rally} from 'types/rally';
 import type {SetLog} from 'types/set';
 import type {LogEntry, SetSnapshot, SetState} from 'types/state';
 
+import {copySnapshot} from './copySnapshot';
 import {applyLiberoChange} from './libero';
 import {awardPoint, findSetWinner, getSetScoring} from './scoring';
 import {alignWithRally, applyTappedServe} from './serving';
-import {applySideChange} from './sides';
+import {applySideChange, findSideChangeScore} from './sides';
 import {applySubstitution} from './substitutions';
 import {applyTimeout} from './timeouts';
 
@@ -44,7 +45,9 @@ function applyRally(
     rules,
   );
   const next =
-    rally.pointTo === null ? {...served} : awardPoint(served, rally.pointTo);
+    rally.pointTo === null
+      ? copySnapshot(served)
+      : awardPoint(served, rally.pointTo);
   next.rallySeq += 1;
   return next;
 }
@@ -105,17 +108,17 @@ export function foldSet(
   previous?: SetState,
 ): SetState {
   const scoring = getSetScoring(match, set.index);
+  const sideChangeScore = findSideChangeScore(match, set.index);
   const entries = previous ? listUnchangedEntries(set, previous) : [];
   let current = entries.at(-1)?.after ?? createInitialSnapshot(set, scoring);
-  for (const event of set.events.slice(entries.length)) {
-    const after = applySideChange(
-      applyEvent(current, event, set, match.rules),
-      set,
-      match,
-    );
-    entries.push({event, before: current, after});
-    current = after;
-  }
+  set.events.slice(entries.length).forEach(event => {
+    const before = current;
+    current = applyEvent(before, event, set, match.rules);
+    if (sideChangeScore !== null) {
+      current = applySideChange(current, set, sideChangeScore);
+    }
+    entries.push({event, before, after: current});
+  });
   const manualEnd = set.events.find(event => event.type === 'setEnd');
   const winner = manualEnd ? manualEnd.winner : findSetWinner(current, scoring);
   const status = manualEnd || winner ? 'final' : 'live';

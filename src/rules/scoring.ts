@@ -2,6 +2,7 @@ import type {Match, MatchResult, SetScoring, TeamCounts} from 'types/match';
 import type {Team} from 'types/rally';
 import type {SetSnapshot} from 'types/state';
 
+import {copySnapshot} from './copySnapshot';
 import {getNextRotation} from './rotation';
 
 export const MAX_SCORE = 199;
@@ -67,16 +68,17 @@ export function findSetWinner(
 
 /** The winner scores and serves next; we rotate when we win on their serve. */
 export function awardPoint(snapshot: SetSnapshot, winner: Team): SetSnapshot {
-  const isSideOut = winner === 'us' && snapshot.servingTeam === 'them';
-  return {
-    ...snapshot,
-    usScore: snapshot.usScore + (winner === 'us' ? 1 : 0),
-    themScore: snapshot.themScore + (winner === 'them' ? 1 : 0),
-    servingTeam: winner,
-    rotation: isSideOut
-      ? getNextRotation(snapshot.rotation)
-      : snapshot.rotation,
-  };
+  const next = copySnapshot(snapshot);
+  next.servingTeam = winner;
+  if (winner === 'them') {
+    next.themScore += 1;
+    return next;
+  }
+  next.usScore += 1;
+  if (snapshot.servingTeam === 'them') {
+    next.rotation = getNextRotation(snapshot.rotation);
+  }
+  return next;
 }
 
 export function isMatchDecided(

@@ -12,18 +12,24 @@ export function getNextSetSide(match: Match, currentSide: Side): Side {
   return match.switchSides ? getOtherSide(currentSide) : currentSide;
 }
 
-/** Sides are changed while the deciding set's leader has `sideChangeScore` or more, so a corrected score corrects them too. */
+/** The leader's score at which sides change during the set; null when they do not. */
+export function findSideChangeScore(
+  match: Match,
+  setIndex: number,
+): number | null {
+  return match.switchSides && isDecidingSet(match, setIndex)
+    ? match.rules.sideChangeScore
+    : null;
+}
+
+/** Sides are changed while the leader has `sideChangeScore` or more, so a corrected score corrects them too. */
 export function applySideChange(
   snapshot: SetSnapshot,
   set: SetLog,
-  match: Match,
+  sideChangeScore: number,
 ): SetSnapshot {
-  const {sideChangeScore} = match.rules;
   const isChanged =
-    match.switchSides &&
-    sideChangeScore !== null &&
-    Math.max(snapshot.usScore, snapshot.themScore) >= sideChangeScore &&
-    isDecidingSet(match, set.index);
+    Math.max(snapshot.usScore, snapshot.themScore) >= sideChangeScore;
   const ourSide = isChanged ? getOtherSide(set.ourSide) : set.ourSide;
   return ourSide === snapshot.ourSide ? snapshot : {...snapshot, ourSide};
 }
