@@ -61,6 +61,9 @@ export function isServeTapped(
   }
   const isByServer =
     playerId === OPPONENT_ID || eligibleServerIds.includes(playerId);
+  if (!rally.endingOnly && playerId !== UNKNOWN_PLAYER_ID) {
+    return isByServer;
+  }
   const secondTouch = touches[1];
   const isAnswered =
     secondTouch !== undefined && !isByServingTeam(rally, secondTouch);
@@ -72,9 +75,7 @@ export function isServeTapped(
       (outcome === 'error' || outcome === null);
     return isByServer && (isAnswered || mayEndOnOurServe);
   }
-  return playerId === UNKNOWN_PLAYER_ID
-    ? secondTouch === undefined || isAnswered
-    : isByServer;
+  return secondTouch === undefined || isAnswered;
 }
 
 /** Remembers whether a libero or the regular player took a tapped serve of ours. */
@@ -84,11 +85,12 @@ export function applyTappedServe(
   set: SetLog,
   rules: MatchRules,
 ): SetSnapshot {
+  if (rally.servingTeam === 'them' || !mayLiberoServe(snapshot, rules)) {
+    return snapshot;
+  }
   const serverId = rally.touches[0]?.playerId;
   if (
     serverId === undefined ||
-    rally.servingTeam === 'them' ||
-    !mayLiberoServe(snapshot, rules) ||
     !isServeTapped(rally, listEligibleServerIds(snapshot, rally, set, rules))
   ) {
     return snapshot;

@@ -1,10 +1,29 @@
 import type {RallyContext} from 'types/analysis';
-import {UNKNOWN_PLAYER_ID, type Touch, type TouchKind} from 'types/rally';
+import {
+  UNKNOWN_PLAYER_ID,
+  type Rally,
+  type Touch,
+  type TouchKind,
+} from 'types/rally';
 
-import {isSecondHitBy, type TapRun} from './tapRun';
+import {getTapRun, isSecondHitBy, type TapRun} from './tapRun';
 
 const MAX_HITS = 3;
 export const MAX_BLOCKERS = 3;
+
+function mayBlock(
+  {playerId, override}: Touch,
+  ending: TapRun['ending'],
+  context: RallyContext,
+): boolean {
+  if (override !== null) {
+    return override === 'block';
+  }
+  return (
+    context.frontRowIds.includes(playerId) ||
+    (ending === 'block' && playerId === UNKNOWN_PLAYER_ID)
+  );
+}
 
 /** How many of the leading taps are distinct players who could have blocked. */
 function countPossibleBlockers(
@@ -12,27 +31,29 @@ function countPossibleBlockers(
   context: RallyContext,
 ): number {
   const blockerIds: string[] = [];
-  for (const {playerId, override} of taps) {
-    const isAtNet =
-      context.frontRowIds.includes(playerId) ||
-      (playerId === UNKNOWN_PLAYER_ID && ending === 'block');
-    const mayBlock = override === null ? isAtNet : override === 'block';
+  for (const tap of taps) {
     if (
-      !mayBlock ||
-      blockerIds.includes(playerId) ||
+      !mayBlock(tap, ending, context) ||
+      blockerIds.includes(tap.playerId) ||
       blockerIds.length === MAX_BLOCKERS
     ) {
       break;
     }
-    blockerIds.push(playerId);
+    blockerIds.push(tap.playerId);
   }
   return blockerIds.length;
 }
 
-export function isWinningBlock(run: TapRun, context: RallyContext): boolean {
+/** True when the taps from ours at `touchIndex` to the last are the block that won the rally. */
+export function isWinningBlock(
+  rally: Rally,
+  touchIndex: number,
+  context: RallyContext,
+): boolean {
   return (
-    run.ending === 'block' &&
-    countPossibleBlockers(run, context) === run.taps.length
+    rally.outcome === 'block' &&
+    countPossibleBlockers(getTapRun(rally, touchIndex), context) ===
+      rally.touches.length - touchIndex
   );
 }
 
@@ -57,34 +78,44 @@ function countTapsBeforeNetCrossing(
   {taps, ending}: TapRun,
   context: RallyContext,
 ): number {
-  const repeatIndex = taps.findIndex((tap, index) =>
-    isSecondHitBy(taps[index - 1]?.playerId, tap),
+  const repeatIndex = taps.findIndex(
+    (tap, index) => index > 0 && isSecondHitBy(taps[index - 1]?.playerId, tap),
   );
   if (repeatIndex >= MAX_HITS) {
     return repeatIndex;
   }
-  return isWinningBlock({taps: taps.slice(-1), ending}, context)
-    ? taps.length - 1
-    : taps.length;
+  const endsWithBlocker =
+    ending === 'block' &&
+    countPossibleBlockers({taps: taps.slice(-1), ending}, context) === 1;
+  return endsWithBlocker ? taps.length - 1 : taps.length;
 }
 
-/** How many taps at the start of `run` are blocks of the opponent's `incomingKind`. */
+/** How many taps from `firstTap`, at `touchIndex`, are blocks of the opponent's `incomingKind`. */
 export function countLeadingBlocks(
-  run: TapRun,
+  rally: Rally,
+  touchIndex: number,
+  firstTap: Touch,
   incomingKind: TouchKind,
   context: RallyContext,
 ): number {
-  const {taps, ending} = run;
-  if (isWinningBlock(run, context)) {
-    return taps.length;
+  if (isWinningBlock(rally, touchIndex, context)) {
+    return rally.touches.length - touchIndex;
   }
-  const blockerCount =
-    incomingKind === 'attack' ? countPossibleBlockers(run, context) : 0;
+  // Most possessions start with no block, which the first tap alone shows.
+  if (
+    incomingKind !== 'attack' ||
+    !mayBlock(firstTap, rally.outcome, context)
+  ) {
+    return 0;
+  }
+  const run = getTapRun(rally, touchIndex);
+  const {taps, ending} = run;
+  const blockerCount = countPossibleBlockers(run, context);
   const secondTap = taps[1];
   if (blockerCount === 0 || secondTap === undefined) {
     return blockerCount;
   }
-  if (secondTap.playerId === taps[0]?.playerId) {
+  if (secondTap.playerId === firstTap.playerId) {
     return 1;
   }
   const tapCount = countTapsBeforeNetCrossing(run, context);

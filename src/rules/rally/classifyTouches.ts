@@ -10,59 +10,80 @@ import {isServeTapped} from 'rules/serving';
 
 import {countLeadingBlocks, isWinningBlock} from './blocks';
 import {deriveEndingKind} from './endingsOnly';
-import {getTapRun, isSecondHitBy, type TapRun} from './tapRun';
-import {appendImpliedTouch, appendTappedTouch, isSentOver} from './touches';
+import {getTapRun, isSecondHitBy} from './tapRun';
+import {
+  appendImpliedTouch,
+  createClassifiedTouch,
+  createImpliedTouch,
+  isSentOver,
+} from './touches';
 
-/** True when the ball crosses the net after the run's first tap. */
-function crossesNetNext(
-  {taps, ending}: TapRun,
+/** A dig or a block answers an opponent attack. */
+function isMarkedAsDefense({override}: Touch): boolean {
+  return override === 'dig' || override === 'block';
+}
+
+/** True when our tap at `index` cannot be in the same possession as the hit by `previousPlayerId`. */
+function startsPossession(
+  rally: Rally,
+  index: number,
+  tap: Touch,
+  previousPlayerId: string,
   context: RallyContext,
 ): boolean {
-  const nextTap = taps[1];
+  return (
+    isMarkedAsDefense(tap) ||
+    isSecondHitBy(previousPlayerId, tap) ||
+    (isWinningBlock(rally, index, context) &&
+      index === rally.touches.length - 1)
+  );
+}
+
+/** True when the ball crosses the net after our tap at `index`. */
+function crossesNetNext(
+  rally: Rally,
+  index: number,
+  tap: Touch,
+  context: RallyContext,
+): boolean {
+  const nextTap = rally.touches[index + 1];
   if (nextTap === undefined) {
-    return (
-      ending === 'opponentTap' || ending === 'kill' || ending === 'blocked'
-    );
-  }
-  if (nextTap.override === 'block' || nextTap.override === 'dig') {
-    return true;
+    return rally.outcome === 'kill' || rally.outcome === 'blocked';
   }
   return (
-    isSecondHitBy(taps[0]?.playerId, nextTap) ||
-    (taps.length === 2 && isWinningBlock({taps: [nextTap], ending}, context))
+    nextTap.playerId === OPPONENT_ID ||
+    startsPossession(rally, index + 1, nextTap, tap.playerId, context)
   );
 }
 
 function deriveFirstHitKind(
+  rally: Rally,
+  index: number,
   tap: Touch,
   incomingKind: TouchKind,
-  run: TapRun,
   context: RallyContext,
 ): TouchKind {
   if (incomingKind === 'attack') {
     return 'dig';
   }
-  if (
-    incomingKind === 'serve' ||
-    run.taps.length > 1 ||
-    !context.frontRowIds.includes(tap.playerId)
-  ) {
+  if (incomingKind === 'serve' || !context.frontRowIds.includes(tap.playerId)) {
     return 'pass';
   }
+  const {taps, ending} = getTapRun(rally, index);
   // Off their block a lone touch is usually a cover that drifted over; off a free ball it is a swing.
   const isSwing =
     incomingKind === 'block'
-      ? run.ending === 'kill'
-      : run.ending === 'error' || crossesNetNext(run, context);
-  return isSwing ? 'attack' : 'pass';
+      ? ending === 'kill'
+      : ending === 'error' || crossesNetNext(rally, index, tap, context);
+  return taps.length === 1 && isSwing ? 'attack' : 'pass';
 }
 
 function deriveOpponentKind(
   rally: Rally,
-  touchIndex: number,
+  index: number,
   previous: ClassifiedTouch,
 ): TouchKind {
-  const remainingTapCount = rally.touches.length - touchIndex - 1;
+  const remainingTapCount = rally.touches.length - index - 1;
   if (previous.team === 'them' || remainingTapCount > 1) {
     return 'attack';
   }
@@ -81,59 +102,57 @@ function deriveOpponentKind(
 
 /** True when an untapped opponent possession must lie between `previous` and `tap`. */
 function impliesOpponentPossession(
-  previous: ClassifiedTouch,
+  rally: Rally,
+  index: number,
   tap: Touch,
-  run: TapRun,
+  previous: ClassifiedTouch,
   context: RallyContext,
 ): boolean {
-  const defendsAttack = tap.override === 'dig' || tap.override === 'block';
-  if (previous.team === 'them') {
-    // A winning block answers any ball but a serve, even one sent over freely.
-    return isWinningBlock(run, context)
-      ? previous.kind === 'serve'
-      : previous.kind !== 'attack' && defendsAttack;
+  const {team, kind} = previous;
+  if (team === 'us') {
+    return (
+      kind !== 'block' &&
+      (isSentOver(kind) ||
+        startsPossession(rally, index, tap, previous.playerId, context))
+    );
   }
-  if (previous.kind === 'block') {
+  if (kind === 'attack') {
     return false;
   }
-  return (
-    defendsAttack ||
-    isSentOver(previous.kind) ||
-    isSecondHitBy(previous.playerId, tap) ||
-    (run.taps.length === 1 && isWinningBlock(run, context))
-  );
+  // A winning block answers any ball but a serve, even one sent over freely.
+  return isWinningBlock(rally, index, context)
+    ? kind === 'serve'
+    : isMarkedAsDefense(tap);
 }
 
 /** One unmarked tap between our attack and Blocked is a cover, not a second blocked hit. */
-function isFailedCover(
+function deriveImpliedKind(
+  rally: Rally,
+  index: number,
   previous: ClassifiedTouch,
-  {taps, ending}: TapRun,
-): boolean {
-  return (
+): TouchKind {
+  const {taps, ending} = getTapRun(rally, index);
+  const isFailedCover =
     previous.kind === 'attack' &&
     ending === 'blocked' &&
     taps.length === 1 &&
-    taps[0]?.override === null
-  );
+    taps[0]?.override === null;
+  return isFailedCover ? 'block' : 'attack';
 }
 
-function appendServe(
-  touches: ClassifiedTouch[],
-  rally: Rally,
-  context: RallyContext,
-): ClassifiedTouch {
+function classifyServe(rally: Rally, context: RallyContext): ClassifiedTouch {
   const firstTap = rally.touches[0];
   if (
     firstTap === undefined ||
     !isServeTapped(rally, context.eligibleServerIds)
   ) {
-    return appendImpliedTouch(
-      touches,
+    return createImpliedTouch(
       rally.servingTeam === 'us' ? context.impliedServerId : OPPONENT_ID,
       'serve',
+      undefined,
     );
   }
-  const serve = appendTappedTouch(touches, firstTap, 0, 'serve');
+  const serve = createClassifiedTouch(firstTap, 0, 'serve', undefined);
   if (serve.playerId === IMPLIED_SERVER_ID) {
     serve.playerId = context.impliedServerId;
   }
@@ -148,62 +167,55 @@ export function classifyTouches(
   rally: Rally,
   context: RallyContext,
 ): ClassifiedTouch[] {
-  const touches: ClassifiedTouch[] = [];
-  let previous = appendServe(touches, rally, context);
+  const {touches: taps, outcome, endingOnly} = rally;
+  const serve = classifyServe(rally, context);
+  const touches = [serve];
+  let previous = serve;
   let incomingKind: TouchKind = 'serve';
   let blocksEndIndex = 0;
 
-  rally.touches.forEach((tap, touchIndex) => {
-    if (touchIndex === previous.touchIndex) {
-      return;
-    }
-    if (tap.playerId === OPPONENT_ID) {
-      previous = appendTappedTouch(
-        touches,
-        tap,
-        touchIndex,
-        deriveOpponentKind(rally, touchIndex, previous),
-      );
-      return;
-    }
-    if (rally.endingOnly) {
-      previous = appendTappedTouch(
-        touches,
-        tap,
-        touchIndex,
-        deriveEndingKind(rally, touchIndex, context),
-      );
-      return;
-    }
-
-    const run = getTapRun(rally, touchIndex);
-    if (impliesOpponentPossession(previous, tap, run, context)) {
-      const impliedKind = isFailedCover(previous, run) ? 'block' : 'attack';
-      previous = appendImpliedTouch(touches, OPPONENT_ID, impliedKind);
-    }
-    if (previous.team === 'them') {
-      incomingKind = previous.kind;
-      blocksEndIndex =
-        touchIndex + countLeadingBlocks(run, incomingKind, context);
-    }
-
+  let index = serve.touchIndex === null ? 0 : 1;
+  let tap = taps[index];
+  while (tap !== undefined) {
     let kind: TouchKind;
-    if (touchIndex < blocksEndIndex) {
-      kind = 'block';
-    } else if (previous.team === 'them' || previous.kind === 'block') {
-      kind = deriveFirstHitKind(tap, incomingKind, run, context);
+    if (tap.playerId === OPPONENT_ID) {
+      kind = deriveOpponentKind(rally, index, previous);
+    } else if (endingOnly) {
+      kind = deriveEndingKind(rally, index, context);
     } else {
-      kind =
-        previous.kind === 'set' || crossesNetNext(run, context)
-          ? 'attack'
-          : 'set';
+      if (impliesOpponentPossession(rally, index, tap, previous, context)) {
+        const impliedKind = deriveImpliedKind(rally, index, previous);
+        previous = appendImpliedTouch(touches, OPPONENT_ID, impliedKind);
+      }
+      const followsOpponent = previous.team === 'them';
+      if (followsOpponent) {
+        incomingKind = previous.kind;
+        blocksEndIndex =
+          index + countLeadingBlocks(rally, index, tap, incomingKind, context);
+      }
+      if (index < blocksEndIndex) {
+        kind = 'block';
+      } else if (followsOpponent || previous.kind === 'block') {
+        kind = deriveFirstHitKind(rally, index, tap, incomingKind, context);
+      } else {
+        kind =
+          previous.kind === 'set' || crossesNetNext(rally, index, tap, context)
+            ? 'attack'
+            : 'set';
+      }
     }
-    previous = appendTappedTouch(touches, tap, touchIndex, kind);
-  });
+    previous = createClassifiedTouch(tap, index, kind, previous);
+    touches.push(previous);
+    index += 1;
+    tap = taps[index];
+  }
 
-  const endsOnOurHit = rally.outcome === 'kill' || rally.outcome === 'blocked';
-  const hasOnlyOurServe = touches.length === 1 && previous.team === 'us';
-  if (endsOnOurHit && hasOnlyOurServe && !rally.endingOnly) {
+  const hasOnlyOurServe = previous === serve && serve.team === 'us';
+  if (
+    hasOnlyOurServe &&
+    !endingOnly &&
+    (outcome === 'kill' || outcome === 'blocked')
+  ) {
     appendImpliedTouch(touches, OPPONENT_ID, 'attack');
   }
   return touches;

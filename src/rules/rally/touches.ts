@@ -17,51 +17,51 @@ export function createTouch(
   };
 }
 
+/** The tap's override wins over `derivedKind`, except that a rally has only one serve. */
+export function createClassifiedTouch(
+  tap: Touch,
+  touchIndex: number | null,
+  derivedKind: TouchKind,
+  previous: ClassifiedTouch | undefined,
+): ClassifiedTouch {
+  const {playerId, override} = tap;
+  const team = playerId === OPPONENT_ID ? 'them' : 'us';
+  const kind =
+    override === null || override === 'serve' ? derivedKind : override;
+  return {
+    team,
+    playerId,
+    kind,
+    result: 'inPlay',
+    touchIndex,
+    isReception:
+      kind === 'pass' && previous?.kind === 'serve' && previous.team !== team,
+    isAttackAttempt: kind === 'attack',
+    isAssist: false,
+    rating: tap.rating,
+    x: tap.x,
+    y: tap.y,
+    opponentNumber: tap.opponentNumber,
+    offsetMs: tap.offsetMs,
+  };
+}
+
+export function createImpliedTouch(
+  playerId: string,
+  kind: TouchKind,
+  previous: ClassifiedTouch | undefined,
+): ClassifiedTouch {
+  const tap = createTouch(playerId, null, previous?.offsetMs);
+  return createClassifiedTouch(tap, null, kind, previous);
+}
+
 export function appendImpliedTouch(
   touches: ClassifiedTouch[],
   playerId: string,
   kind: TouchKind,
 ): ClassifiedTouch {
-  const previous = touches.at(-1);
-  const team = playerId === OPPONENT_ID ? 'them' : 'us';
-  const touch: ClassifiedTouch = {
-    team,
-    playerId,
-    kind,
-    result: 'inPlay',
-    touchIndex: null,
-    isReception:
-      kind === 'pass' && previous?.kind === 'serve' && previous.team !== team,
-    isAttackAttempt: kind === 'attack',
-    isAssist: false,
-    rating: null,
-    x: null,
-    y: null,
-    opponentNumber: null,
-    offsetMs: previous?.offsetMs ?? 0,
-  };
+  const touch = createImpliedTouch(playerId, kind, touches.at(-1));
   touches.push(touch);
-  return touch;
-}
-
-/** The tap's override wins over `derivedKind`, except that a rally has only one serve. */
-export function appendTappedTouch(
-  touches: ClassifiedTouch[],
-  tap: Touch,
-  touchIndex: number,
-  derivedKind: TouchKind,
-): ClassifiedTouch {
-  const kind =
-    tap.override === null || tap.override === 'serve'
-      ? derivedKind
-      : tap.override;
-  const touch = appendImpliedTouch(touches, tap.playerId, kind);
-  touch.touchIndex = touchIndex;
-  touch.rating = tap.rating;
-  touch.x = tap.x;
-  touch.y = tap.y;
-  touch.opponentNumber = tap.opponentNumber;
-  touch.offsetMs = tap.offsetMs;
   return touch;
 }
 
