@@ -2,6 +2,7 @@ import type {SetState} from 'types/state';
 import {translate} from 'i18n';
 import {summarizeSet} from 'rules/selectors';
 import type {Report} from 'stats/report';
+import type {Totals} from 'stats/totals';
 
 import {formatMatchDate} from './dates';
 import {formatTeamName} from './names';
@@ -58,14 +59,19 @@ export function describeReportBasis({totals}: Report): string {
   });
 }
 
+function countUnrecordedPoints({points}: Totals): number {
+  return points.us.unrecorded + points.them.unrecorded;
+}
+
 /** One sentence for each kind of play that the report covers partly or not at all. */
 export function listRecordingGaps({totals, sets}: Report): string[] {
-  const recordedSets = sets.filter(set => set.totals.setCount > 0);
-  const unrecordedPointCount = recordedSets.reduce(
-    (sum, {totals: {points}}) =>
-      sum + points.us.unrecorded + points.them.unrecorded,
-    0,
-  );
+  const unrecordedSets = sets.filter(set => !set.isPlayed);
+  const unrecordedPointCount =
+    countUnrecordedPoints(totals) -
+    unrecordedSets.reduce(
+      (sum, set) => sum + countUnrecordedPoints(set.totals),
+      0,
+    );
   const gaps = [
     {kind: 'endingOnlyRallies', count: totals.endingOnlyRallyCount},
     {kind: 'unrecordedPoints', count: unrecordedPointCount},
@@ -73,7 +79,7 @@ export function listRecordingGaps({totals, sets}: Report): string[] {
       kind: 'removedPoints',
       count: -(totals.points.us.removed + totals.points.them.removed),
     },
-    {kind: 'unrecordedSets', count: sets.length - recordedSets.length},
+    {kind: 'unrecordedSets', count: unrecordedSets.length},
   ] as const;
   return gaps
     .filter(({count}) => count > 0)

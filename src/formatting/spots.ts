@@ -6,7 +6,7 @@ import {
   type ChartSpot,
   type SpotResult,
 } from 'stats/spots';
-import type {SpotRecord} from 'stats/totals';
+import type {SpotSkill} from 'stats/totals';
 
 export interface LegendEntry {
   result: SpotResult;
@@ -28,17 +28,14 @@ export function formatZoneCount(zone: number | null, total: number): string {
   });
 }
 
-export function formatSpotResult(
-  skill: SpotRecord['skill'],
-  result: SpotResult,
-): string {
+export function formatSpotResult(skill: SpotSkill, result: SpotResult): string {
   return translate(`reports.court.results.${skill}.${result}`);
 }
 
 /** One entry for each result that occurs in `spots`. */
 export function listLegendEntries(
   spots: readonly ChartSpot[],
-  skill: SpotRecord['skill'],
+  skill: SpotSkill,
 ): LegendEntry[] {
   return SPOT_RESULTS.flatMap(result => {
     const total = spots.filter(spot => spot.result === result).length;

@@ -5,6 +5,13 @@ import {getOtherTeam} from './scoring';
 /** A shanked reception and one vain chase; a third touch means that the ball was played. */
 const MAX_TOUCHES_ON_ACE = 2;
 
+/** False for an open or void rally. */
+export function isScoringOutcome(
+  outcome: Rally['outcome'],
+): outcome is Outcome {
+  return outcome !== null && outcome !== 'replay';
+}
+
 export function getPointWinner(outcome: Outcome, servingTeam: Team): Team {
   switch (outcome) {
     case 'kill':
@@ -52,10 +59,11 @@ export function setRallyOutcome(
   rally: Rally,
   outcome: Rally['outcome'],
 ): Rally {
-  const isScored = outcome !== null && outcome !== 'replay';
   return {
     ...rally,
     outcome,
-    pointTo: isScored ? getPointWinner(outcome, rally.servingTeam) : null,
+    pointTo: isScoringOutcome(outcome)
+      ? getPointWinner(outcome, rally.servingTeam)
+      : null,
   };
 }

@@ -36,16 +36,16 @@ export function getPlayerInZone(
 }
 
 /** With two setters on court, the one in the back row runs the offense. */
+const SETTER_SEARCH_ZONES = [...BACK_ROW_ZONES, ...FRONT_ROW_ZONES];
+
 export function findSetterZone(
   lineup: readonly string[],
   rotation: number,
   setterIds: readonly string[],
 ): number | null {
-  const holdsSetter = (zone: number): boolean =>
-    setterIds.includes(getPlayerInZone(lineup, rotation, zone));
   return (
-    BACK_ROW_ZONES.find(holdsSetter) ??
-    FRONT_ROW_ZONES.find(holdsSetter) ??
-    null
+    SETTER_SEARCH_ZONES.find(zone =>
+      setterIds.includes(getPlayerInZone(lineup, rotation, zone)),
+    ) ?? null
   );
 }

@@ -7,8 +7,6 @@ export const ZONE_GRID = [
   [5, 6, 1],
 ] as const;
 
-const GRID_SIZE = ZONE_GRID.length;
-
 export function getSpot({
   x,
   y,
@@ -23,13 +21,16 @@ export function isOutOfBounds({x, y}: Spot): boolean {
   return x < 0 || x > 1 || y < 0 || y > 1;
 }
 
-function getGridIndex(coordinate: number): number {
-  return Math.min(GRID_SIZE - 1, Math.floor(coordinate * GRID_SIZE));
+function getGridIndex(coordinate: number): 0 | 1 | 2 {
+  if (coordinate < 1 / 3) {
+    return 0;
+  }
+  return coordinate < 2 / 3 ? 1 : 2;
 }
 
 /** Null for a ball that is out of bounds. */
 export function findZone(spot: Spot): number | null {
   return isOutOfBounds(spot)
     ? null
-    : (ZONE_GRID[getGridIndex(spot.y)]?.[getGridIndex(spot.x)] ?? null);
+    : ZONE_GRID[getGridIndex(spot.y)][getGridIndex(spot.x)];
 }

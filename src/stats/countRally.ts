@@ -1,15 +1,10 @@
-import type {RallyAnalysis} from 'types/analysis';
+import type {ClassifiedTouch, RallyAnalysis} from 'types/analysis';
+import type {Rally} from 'types/rally';
 import type {SetLog} from 'types/set';
 import type {RallyEntry} from 'types/state';
-import {findSetterZone} from 'rules/rotation';
 
 import {countTouches, getPassRating, isFirstBall} from './countTouches';
-import {
-  createRotationCounts,
-  getOrCreateCounts,
-  type RotationCounts,
-  type Totals,
-} from './totals';
+import {createRotationCounts, type RotationCounts, type Totals} from './totals';
 
 export interface AnalyzedRally {
   set: SetLog;
@@ -18,23 +13,29 @@ export interface AnalyzedRally {
 }
 
 /** A Team kill with no taps is not known to be a first ball. */
-function isFirstBallKill({cause, touches}: RallyAnalysis): boolean {
+function isFirstBallSideOut(
+  rally: Rally,
+  {cause, touches}: RallyAnalysis,
+): boolean {
+  if (
+    cause !== 'kill' ||
+    rally.servingTeam === 'us' ||
+    rally.pointTo !== 'us'
+  ) {
+    return false;
+  }
   const killIndex = touches.findIndex(({result}) => result === 'point');
   return (
-    cause === 'kill' &&
-    touches[killIndex]?.touchIndex !== null &&
-    isFirstBall(touches, killIndex)
+    touches[killIndex]?.touchIndex !== null && isFirstBall(touches, killIndex)
   );
 }
 
 function countRotation(
   counts: RotationCounts,
-  {entry, analysis}: AnalyzedRally,
+  {pointTo, servingTeam, endingOnly}: Rally,
+  hasFirstBallSideOut: boolean,
 ): void {
-  const {pointTo, servingTeam, endingOnly} = entry.event;
   const wonCount = pointTo === 'us' ? 1 : 0;
-  counts.pointsWon += wonCount;
-  counts.pointsLost += 1 - wonCount;
   if (servingTeam === 'us') {
     counts.serves += 1;
     counts.servePoints += wonCount;
@@ -44,51 +45,58 @@ function countRotation(
   counts.sideOuts += wonCount;
   if (!endingOnly) {
     counts.fullyRecordedReceives += 1;
-    counts.firstBallSideOuts += isFirstBallKill(analysis) ? wonCount : 0;
+    counts.firstBallSideOuts += hasFirstBallSideOut ? 1 : 0;
   }
+}
+
+function isOurReception({team, isReception}: ClassifiedTouch): boolean {
+  return isReception && team === 'us';
 }
 
 function countSideOutByPassRating(
   totals: Totals,
-  {entry, analysis}: AnalyzedRally,
+  rally: Rally,
+  touches: readonly ClassifiedTouch[],
 ): void {
-  const reception = analysis.touches.find(
-    ({team, isReception}) => team === 'us' && isReception,
-  );
-  const rating =
-    reception && !entry.event.endingOnly ? getPassRating(reception) : null;
+  const reception = touches.find(isOurReception);
+  const rating = reception ? getPassRating(reception) : null;
   if (rating !== null) {
     const counts = totals.sideOutsByPassRating[rating];
     counts.receives += 1;
-    counts.sideOuts += entry.event.pointTo === 'us' ? 1 : 0;
+    counts.sideOuts += rally.pointTo === 'us' ? 1 : 0;
   }
 }
 
 /** Adds one rally to `totals`. Open and void rallies count for nothing. */
-export function countRally(totals: Totals, analyzedRally: AnalyzedRally): void {
-  const {set, entry, analysis} = analyzedRally;
-  const rally = entry.event;
-  if (rally.pointTo === null || analysis.cause === null) {
+export function countRally(
+  totals: Totals,
+  rally: Rally,
+  analysis: RallyAnalysis,
+): void {
+  const {pointTo} = rally;
+  const {touches, cause, context} = analysis;
+  if (pointTo === null || cause === null) {
     return;
   }
   totals.rallyCount += 1;
-  totals.endingOnlyRallyCount += rally.endingOnly ? 1 : 0;
-  totals.points[rally.pointTo][analysis.cause] += 1;
-  countTouches(totals, rally, analysis.touches);
-  countSideOutByPassRating(totals, analyzedRally);
+  totals.points[pointTo][cause] += 1;
+  countTouches(totals, rally, touches);
+  if (rally.endingOnly) {
+    totals.endingOnlyRallyCount += 1;
+  } else if (rally.servingTeam === 'them') {
+    countSideOutByPassRating(totals, rally, touches);
+  }
+  const hasFirstBallSideOut = isFirstBallSideOut(rally, analysis);
   countRotation(
-    getOrCreateCounts(totals.rotations, rally.rotation, createRotationCounts),
-    analyzedRally,
+    (totals.rotations[rally.rotation] ??= createRotationCounts()),
+    rally,
+    hasFirstBallSideOut,
   );
-  const setterZone = findSetterZone(
-    entry.before.lineup,
-    rally.rotation,
-    set.setterIds,
-  );
-  if (setterZone !== null) {
+  if (context.setterZone !== null) {
     countRotation(
-      getOrCreateCounts(totals.setterZones, setterZone, createRotationCounts),
-      analyzedRally,
+      (totals.setterZones[context.setterZone] ??= createRotationCounts()),
+      rally,
+      hasFirstBallSideOut,
     );
   }
 }

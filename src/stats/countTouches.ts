@@ -1,4 +1,4 @@
-import type {ClassifiedTouch} from 'types/analysis';
+import type {ClassifiedTouch, TouchResult} from 'types/analysis';
 import {UNKNOWN_PLAYER_ID, type PassRating, type Rally} from 'types/rally';
 import {acceptsSpot} from 'rules/rally/annotations';
 
@@ -8,7 +8,7 @@ import {
   type PlayerCounts,
   type RatingCounts,
 } from './playerCounts';
-import {getOrCreateCounts, type Totals} from './totals';
+import type {Totals} from './totals';
 
 const ACE_RATING = 4;
 
@@ -38,10 +38,12 @@ export function isFirstBall(
   index: number,
 ): boolean {
   const servingTeam = touches[0]?.team;
-  return touches.every(
-    (touch, otherIndex) =>
-      otherIndex === 0 || otherIndex > index || touch.team !== servingTeam,
-  );
+  for (let earlierIndex = index; earlierIndex > 0; earlierIndex -= 1) {
+    if (touches[earlierIndex]?.team === servingTeam) {
+      return false;
+    }
+  }
+  return true;
 }
 
 function countRating(
@@ -63,15 +65,21 @@ function countServe(
   touch: ClassifiedTouch,
   rally: Rally,
 ): void {
+  const {result} = touch;
   counts.serveAttempts += 1;
-  counts.aces += touch.result === 'point' ? 1 : 0;
-  counts.serveErrors += touch.result === 'error' ? 1 : 0;
-  counts.servePoints += rally.pointTo === touch.team ? 1 : 0;
+  if (result === 'point') {
+    counts.aces += 1;
+  } else if (result === 'error') {
+    counts.serveErrors += 1;
+  }
+  if (rally.pointTo === touch.team) {
+    counts.servePoints += 1;
+  }
   if (!rally.endingOnly) {
     countRating(
       counts.serveRatings,
       getServeRating(touch),
-      touch.result === 'inPlay',
+      result === 'inPlay',
     );
   }
 }
@@ -81,47 +89,51 @@ function countReception(
   touch: ClassifiedTouch,
   rally: Rally,
 ): void {
-  counts.receptionErrors += touch.result === 'error' ? 1 : 0;
+  const isError = touch.result === 'error';
+  if (isError) {
+    counts.receptionErrors += 1;
+  }
   // An ace for which no player is responsible is no attempt to pass.
-  if (touch.result === 'error' && touch.playerId === UNKNOWN_PLAYER_ID) {
+  if (isError && touch.playerId === UNKNOWN_PLAYER_ID) {
     return;
   }
   counts.receptions += 1;
   if (!rally.endingOnly) {
-    countRating(
-      counts.passRatings,
-      getPassRating(touch),
-      touch.result !== 'error',
-    );
+    countRating(counts.passRatings, getPassRating(touch), !isError);
   }
 }
 
-function countAttackResult(
-  counts: AttackCounts,
-  {result}: ClassifiedTouch,
-): void {
+function countAttackResult(counts: AttackCounts, result: TouchResult): void {
   counts.attempts += 1;
-  counts.kills += result === 'point' ? 1 : 0;
-  counts.errors += result === 'error' || result === 'blocked' ? 1 : 0;
+  if (result === 'point') {
+    counts.kills += 1;
+  } else if (result === 'error' || result === 'blocked') {
+    counts.errors += 1;
+  }
 }
 
 function countAttack(
   counts: PlayerCounts,
-  touch: ClassifiedTouch,
+  result: TouchResult,
   touches: readonly ClassifiedTouch[],
+  index: number,
   rally: Rally,
 ): void {
-  countAttackResult(counts.attack, touch);
-  counts.attacksBlocked += touch.result === 'blocked' ? 1 : 0;
-  if (!rally.endingOnly) {
-    const index = touches.indexOf(touch);
-    countAttackResult(
-      isFirstBall(touches, index)
-        ? counts.receptionAttack
-        : counts.transitionAttack,
-      touch,
-    );
-    counts.setsReceived += touches[index - 1]?.kind === 'set' ? 1 : 0;
+  countAttackResult(counts.attack, result);
+  if (result === 'blocked') {
+    counts.attacksBlocked += 1;
+  }
+  if (rally.endingOnly) {
+    return;
+  }
+  countAttackResult(
+    isFirstBall(touches, index)
+      ? counts.receptionAttack
+      : counts.transitionAttack,
+    result,
+  );
+  if (touches[index - 1]?.kind === 'set') {
+    counts.setsReceived += 1;
   }
 }
 
@@ -140,6 +152,19 @@ function countBlock(
   }
 }
 
+function countDig(
+  counts: PlayerCounts,
+  result: TouchResult,
+  rally: Rally,
+): void {
+  if (result === 'error') {
+    counts.digErrors += 1;
+  } else if (!rally.endingOnly) {
+    // An endings-only rally records no opponent attack that a dig could answer.
+    counts.digs += 1;
+  }
+}
+
 function countSkill(
   counts: PlayerCounts,
   touch: ClassifiedTouch,
@@ -151,49 +176,44 @@ function countSkill(
     countReception(counts, touch, rally);
   } else if (kind === 'serve') {
     countServe(counts, touch, rally);
-  } else if (kind === 'block') {
-    countBlock(counts, touch, touches);
-  } else if (kind === 'dig' && result === 'error') {
-    counts.digErrors += 1;
-  } else if (kind === 'dig') {
-    // An endings-only rally records no opponent attack that a dig could answer.
-    counts.digs += rally.endingOnly ? 0 : 1;
   } else if (kind === 'set' || kind === 'pass') {
     counts.setAttempts += kind === 'set' ? 1 : 0;
-    counts.ballHandlingErrors += result === 'error' ? 1 : 0;
+    if (result === 'error') {
+      counts.ballHandlingErrors += 1;
+    }
+  } else if (kind === 'dig') {
+    countDig(counts, result, rally);
+  } else if (kind === 'block') {
+    countBlock(counts, touch, touches);
   }
 }
 
 export function countTouches(
-  totals: Totals,
+  {players, opponents, spots}: Totals,
   rally: Rally,
   touches: readonly ClassifiedTouch[],
 ): void {
-  for (const touch of touches) {
+  touches.forEach((touch, index) => {
     const {team, result, x, y} = touch;
     if (result === 'dead') {
-      continue;
+      return;
     }
-    const playerKey =
-      team === 'us'
-        ? touch.playerId
-        : String(touch.opponentNumber ?? UNKNOWN_PLAYER_ID);
-    const counts = getOrCreateCounts(
-      team === 'us' ? totals.players : totals.opponents,
-      playerKey,
-      createPlayerCounts,
-    );
+    const isOurs = team === 'us';
+    const playerKey = isOurs
+      ? touch.playerId
+      : (touch.opponentNumber?.toString() ?? UNKNOWN_PLAYER_ID);
+    const table = isOurs ? players : opponents;
+    const counts = (table[playerKey] ??= createPlayerCounts());
     countSkill(counts, touch, touches, rally);
-    counts.assists += touch.isAssist ? 1 : 0;
+    if (touch.isAssist) {
+      counts.assists += 1;
+    }
     if (touch.isAttackAttempt) {
-      countAttack(counts, touch, touches, rally);
+      countAttack(counts, result, touches, index, rally);
     }
     if (x !== null && y !== null && acceptsSpot(touch)) {
       const skill = touch.kind === 'serve' ? 'serve' : 'attack';
-      totals.spots.push({
-        rallyId: rally.id,
-        team,
-        skill,
+      spots[team][skill].push({
         playerKey,
         result,
         rotation: rally.rotation,
@@ -201,5 +221,5 @@ export function countTouches(
         y,
       });
     }
-  }
+  });
 }

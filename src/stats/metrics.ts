@@ -88,7 +88,7 @@ function contributesToMetric(rally: AnalyzedRally, metric: Metric): boolean {
     return metric.eventIds.includes(rally.entry.event.id);
   }
   const totals = createTotals();
-  countRally(totals, rally);
+  countRally(totals, rally.entry.event, rally.analysis);
   return hasObservations(totals, metric);
 }
 

@@ -7,6 +7,17 @@ import {
 import {getSideOutRate} from './ratios';
 import type {RotationCounts, SideOutCounts} from './totals';
 
+export function countPointsWon({
+  sideOuts,
+  servePoints,
+}: RotationCounts): number {
+  return sideOuts + servePoints;
+}
+
+function countPointsLost(counts: RotationCounts): number {
+  return counts.receives + counts.serves - countPointsWon(counts);
+}
+
 export function measureSideOutRate(counts: SideOutCounts): Measure {
   return {kind: 'percentage', ratio: getSideOutRate(counts)};
 }
@@ -26,12 +37,12 @@ export const ROTATION_STATISTICS: Record<
   Statistic<RotationCounts>
 > = {
   sideOutRate: measureSideOutRate,
-  pointsWon: counts => measureCount(counts.pointsWon),
-  pointsLost: counts => measureCount(counts.pointsLost),
-  pointDifference: ({pointsWon, pointsLost}) => ({
+  pointsWon: counts => measureCount(countPointsWon(counts)),
+  pointsLost: counts => measureCount(countPointsLost(counts)),
+  pointDifference: counts => ({
     kind: 'difference',
-    won: pointsWon,
-    lost: pointsLost,
+    won: countPointsWon(counts),
+    lost: countPointsLost(counts),
   }),
   firstBallSideOutRate: ({firstBallSideOuts, fullyRecordedReceives}) =>
     measureRatio('percentage', firstBallSideOuts, fullyRecordedReceives),

@@ -31,7 +31,7 @@ export interface ReceptionFacts {
 
 export interface OpponentKillFacts {
   killCount: number;
-  spots: SpotRecord[];
+  spots: readonly SpotRecord[];
   /** `value` is the number of kills in `zone`. */
   topZone: {zone: Zone; value: number} | null;
   /** Its `playerId` is the tagged jersey number. */

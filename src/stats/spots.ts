@@ -1,8 +1,8 @@
 import type {TouchResult} from 'types/analysis';
-import type {Spot} from 'types/rally';
+import type {Spot, Team} from 'types/rally';
 import {findZone} from 'rules/zones';
 
-import type {SpotRecord} from './totals';
+import type {SpotRecord, SpotSkill, Totals} from './totals';
 
 /** A blocked attack has no spot. */
 export const SPOT_RESULTS = ['point', 'inPlay', 'error'] as const;
@@ -13,7 +13,9 @@ export interface ChartSpot extends Spot {
 }
 
 /** An omitted field matches every spot. */
-export interface SpotFilter extends Pick<SpotRecord, 'team' | 'skill'> {
+export interface SpotFilter {
+  team: Team;
+  skill: SpotSkill;
   playerKey?: string;
   rotation?: number;
   result?: SpotResult;
@@ -22,13 +24,15 @@ export interface SpotFilter extends Pick<SpotRecord, 'team' | 'skill'> {
 }
 
 export function filterSpots(
-  spots: readonly SpotRecord[],
-  {team, skill, playerKey, rotation, result, zone}: SpotFilter,
-): SpotRecord[] {
-  return spots.filter(
+  spots: Totals['spots'],
+  {team, skill, ...criteria}: SpotFilter,
+): readonly SpotRecord[] {
+  if (Object.keys(criteria).length === 0) {
+    return spots[team][skill];
+  }
+  const {playerKey, rotation, result, zone} = criteria;
+  return spots[team][skill].filter(
     spot =>
-      spot.team === team &&
-      spot.skill === skill &&
       (playerKey === undefined || spot.playerKey === playerKey) &&
       (rotation === undefined || spot.rotation === rotation) &&
       (result === undefined || spot.result === result) &&
@@ -41,9 +45,9 @@ export function countSpotsByZone(
   spots: readonly Spot[],
 ): Map<number | null, number> {
   const counts = new Map<number | null, number>();
-  for (const spot of spots) {
+  spots.forEach(spot => {
     const zone = findZone(spot);
     counts.set(zone, (counts.get(zone) ?? 0) + 1);
-  }
+  });
   return counts;
 }

@@ -1,3 +1,5 @@
+import type {Team} from 'types/rally';
+
 import {
   createPlayerCounts,
   type AttackCounts,
@@ -9,6 +11,7 @@ import {
   createTotals,
   type RotationCounts,
   type SideOutCounts,
+  type SpotRecord,
   type Totals,
 } from './totals';
 
@@ -88,8 +91,6 @@ function addRotations(
   right: RotationCounts,
 ): RotationCounts {
   return {
-    pointsWon: left.pointsWon + right.pointsWon,
-    pointsLost: left.pointsLost + right.pointsLost,
     receives: left.receives + right.receives,
     sideOuts: left.sideOuts + right.sideOuts,
     fullyRecordedReceives:
@@ -124,12 +125,22 @@ function addCounters(left: Counters, right: Counters): Counters {
   };
 }
 
+function joinSpots(
+  parts: readonly Totals[],
+  team: Team,
+): Totals['spots'][Team] {
+  const noSpots: SpotRecord[] = [];
+  return {
+    serve: noSpots.concat(...parts.map(({spots}) => spots[team].serve)),
+    attack: noSpots.concat(...parts.map(({spots}) => spots[team].attack)),
+  };
+}
+
 /** The result can share records with `parts`, so nothing may be counted into it. */
 export function sumTotals(parts: readonly Totals[]): Totals {
-  const emptyTotals = createTotals();
   return {
-    ...parts.reduce<Counters>(addCounters, emptyTotals),
-    spots: emptyTotals.spots.concat(...parts.map(({spots}) => spots)),
+    ...parts.reduce<Counters>(addCounters, createTotals()),
+    spots: {us: joinSpots(parts, 'us'), them: joinSpots(parts, 'them')},
   };
 }
 

@@ -18,8 +18,6 @@ export interface SideOutCounts {
 }
 
 export interface RotationCounts extends SideOutCounts {
-  pointsWon: number;
-  pointsLost: number;
   /** The denominator of `firstBallSideOuts`. */
   fullyRecordedReceives: number;
   /** Kills on the first attack after the reception. */
@@ -28,11 +26,9 @@ export interface RotationCounts extends SideOutCounts {
   servePoints: number;
 }
 
+export type SpotSkill = 'serve' | 'attack';
+
 export interface SpotRecord extends Spot {
-  rallyId: string;
-  /** The team that sent the ball; the spot lies in the other team's half. */
-  team: Team;
-  skill: 'serve' | 'attack';
   /** The sender's key in `Totals.players` or `Totals.opponents`. */
   playerKey: string;
   result: TouchResult;
@@ -53,7 +49,8 @@ export interface Totals {
   rotations: Record<number, RotationCounts>;
   setterZones: Record<number, RotationCounts>;
   sideOutsByPassRating: Record<PassRating, SideOutCounts>;
-  spots: SpotRecord[];
+  /** By the team that sent the ball; a spot lies in the other team's half. */
+  spots: Record<Team, Record<SpotSkill, SpotRecord[]>>;
 }
 
 function createSideOutCounts(): SideOutCounts {
@@ -62,8 +59,6 @@ function createSideOutCounts(): SideOutCounts {
 
 export function createRotationCounts(): RotationCounts {
   return {
-    pointsWon: 0,
-    pointsLost: 0,
     receives: 0,
     sideOuts: 0,
     fullyRecordedReceives: 0,
@@ -105,15 +100,6 @@ export function createTotals(): Totals {
       2: createSideOutCounts(),
       3: createSideOutCounts(),
     },
-    spots: [],
+    spots: {us: {serve: [], attack: []}, them: {serve: [], attack: []}},
   };
-}
-
-export function getOrCreateCounts<Key extends string | number, Counts>(
-  table: Record<Key, Counts>,
-  key: Key,
-  createCounts: () => Counts,
-): Counts {
-  table[key] ??= createCounts();
-  return table[key];
 }

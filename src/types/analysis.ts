@@ -52,6 +52,8 @@ export interface RallyAnalysis {
 export interface RallyContext {
   frontRowIds: readonly string[];
   setterIds: readonly string[];
+  /** Null when no setter is on court. */
+  setterZone: number | null;
   liberoIds: readonly string[];
   /** Who is credited with our serve when it is not tapped. */
   impliedServerId: string;

@@ -14,7 +14,7 @@ import {translate} from 'i18n';
 import {getOtherTeam} from 'rules/scoring';
 import type {Report} from 'stats/report';
 import {filterSpots} from 'stats/spots';
-import type {SpotRecord} from 'stats/totals';
+import type {SpotSkill} from 'stats/totals';
 
 /** The only way that text enters the document, so that all of it is escaped. */
 export function renderText(
@@ -70,7 +70,7 @@ export function renderAbbreviations({columns}: ReportTable): string {
 export function renderCourtChart(
   {totals}: Report,
   team: Team,
-  skill: SpotRecord['skill'],
+  skill: SpotSkill,
   mode: CourtChartMode,
 ): string {
   const spots = filterSpots(totals.spots, {team, skill});

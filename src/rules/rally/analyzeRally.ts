@@ -5,7 +5,8 @@ import type {SetLog} from 'types/set';
 import type {RallyEntry} from 'types/state';
 import {listAvailableLiberoIds} from 'rules/availablePlayers';
 import {getServerId} from 'rules/libero';
-import {FRONT_ROW_ZONES, getPlayerInZone} from 'rules/rotation';
+import {isScoringOutcome} from 'rules/outcomes';
+import {findSetterZone, FRONT_ROW_ZONES, getPlayerInZone} from 'rules/rotation';
 import {alignWithRally, listEligibleServerIds} from 'rules/serving';
 
 import {classifyTouches} from './classifyTouches';
@@ -24,10 +25,30 @@ export function getRallyContext(
       getPlayerInZone(snapshot.lineup, snapshot.rotation, zone),
     ),
     setterIds: set.setterIds,
+    setterZone: findSetterZone(
+      snapshot.lineup,
+      snapshot.rotation,
+      set.setterIds,
+    ),
     liberoIds: listAvailableLiberoIds(snapshot, set),
     impliedServerId: getServerId(snapshot),
     eligibleServerIds: listEligibleServerIds(snapshot, event, set, rules),
   };
+}
+
+/** True when two rallies of a set agree in everything that `getRallyContext` reads. */
+function hasSameContext(
+  {event, before}: RallyStart,
+  {event: otherEvent, before: otherBefore}: RallyStart,
+): boolean {
+  return (
+    event.rotation === otherEvent.rotation &&
+    event.endingOnly === otherEvent.endingOnly &&
+    before.lineup === otherBefore.lineup &&
+    before.activeLiberoId === otherBefore.activeLiberoId &&
+    before.liberoServingSlot === otherBefore.liberoServingSlot &&
+    before.liberoHoldsServe === otherBefore.liberoHoldsServe
+  );
 }
 
 /** The one reading of a rally that screens, statistics and exports share. */
@@ -37,10 +58,11 @@ export function analyzeRally(
 ): RallyAnalysis {
   const {outcome} = rally;
   const touches = classifyTouches(rally, context);
-  const isScored = outcome !== null && outcome !== 'replay';
   return {
     touches,
-    cause: isScored ? resolveOutcome(touches, outcome, rally) : null,
+    cause: isScoringOutcome(outcome)
+      ? resolveOutcome(touches, outcome, rally)
+      : null,
     context,
   };
 }
@@ -51,4 +73,18 @@ export function analyzeRallyEntry(
   rules: MatchRules,
 ): RallyAnalysis {
   return analyzeRally(entry.event, getRallyContext(entry, set, rules));
+}
+
+/** `analyzeRallyEntry` for many rallies of one set. Consecutive rallies share a context until the court changes. */
+export function createRallyAnalyzer(
+  set: SetLog,
+  rules: MatchRules,
+): (entry: RallyStart) => RallyAnalysis {
+  let latest: {entry: RallyStart; context: RallyContext} | undefined;
+  return entry => {
+    if (latest === undefined || !hasSameContext(latest.entry, entry)) {
+      latest = {entry, context: getRallyContext(entry, set, rules)};
+    }
+    return analyzeRally(entry.event, latest.context);
+  };
 }

@@ -1,6 +1,7 @@
 import {parse} from 'csv-parse/sync';
 
 import {writeDataVolley} from 'exports/datavolley';
+import {countPointsWon} from 'stats/rotationStatistics';
 
 import {
   buildSimulatedReport,
@@ -35,7 +36,7 @@ test.each([
   [/^\*\d\dS.#/, total.aces],
   [/^\*..R/, total.receptions],
   [/^\*\d\dD.\+/, total.digs],
-  [/^\*p/, report.allRotations.pointsWon],
+  [/^\*p/, countPointsWon(report.allRotations)],
   [/^\*\*\dset/, report.sets.length],
 ])('codes matching %s equal the box score', (pattern, expectedCount) => {
   expect(readCodes(report).filter(code => pattern.test(code))).toHaveLength(

@@ -106,14 +106,14 @@ describe('a spot', () => {
     ['them', '3 5 12 opp-point', {team: 'them', skill: 'attack'}],
   ])(
     'served by %s, after "%s" belongs to the last ball',
-    (serves, taps, expected) => {
+    (serves, taps, {team, skill, ...expected}) => {
       const recorder = playRally(serves, taps);
 
       recorder.dispatch({type: 'markSpot', spot: SPOT});
 
-      expect(buildTestReport(recorder).totals.spots).toMatchObject([
-        {...expected, ...SPOT},
-      ]);
+      expect(buildTestReport(recorder).totals.spots[team][skill]).toMatchObject(
+        [{...expected, ...SPOT}],
+      );
     },
   );
 

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
 import {UNKNOWN_PLAYER_ID} from 'types/rally';
+import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import {analyzeMatch} from 'stats/analyzeMatch';
 import {buildMatchReport, buildSeasonReport} from 'stats/report';
+import {sumTotals} from 'stats/sum';
 
 import {TEST_PLAYERS, TEST_ROSTER} from '../../support/matches';
 import {
@@ -104,6 +106,23 @@ describe('in any match', () => {
       expect(total.serveAttempts + opponent.serveAttempts).toBe(
         listScoredRallies(report).length,
       );
+    }
+  });
+
+  test("the totals equal the sum of the sets' totals", () => {
+    for (const {totals, sets} of reports) {
+      expect(totals).toEqual(sumTotals(sets.map(set => set.totals)));
+    }
+  });
+
+  test('a rally has the same analysis within its set as alone', () => {
+    for (const {matches, sets} of reports) {
+      const {rules} = matches[0].state.log.match;
+      for (const {entry, set, analysis} of sets.flatMap(
+        ({rallies}) => rallies,
+      )) {
+        expect(analysis).toEqual(analyzeRallyEntry(entry, set, rules));
+      }
     }
   });
 

@@ -9,15 +9,15 @@ import {translate} from 'i18n';
 import {ChipRow} from 'scenes/reports/tabs/parts/chip-row';
 import type {Metric} from 'stats/metrics';
 import {filterSpots} from 'stats/spots';
-import type {SpotRecord} from 'stats/totals';
+import type {SpotSkill, Totals} from 'stats/totals';
 
 import {useStyles} from './styles';
 
 interface SpotPanelProps {
   playerId: string;
-  skill: SpotRecord['skill'];
+  skill: SpotSkill;
   /** The season's spots, of which the panel shows the player's. */
-  spots: readonly SpotRecord[];
+  spots: Totals['spots'];
   /** The player's attempts at `skill`, with or without a spot. */
   ballCount: number;
   onOpenMetric: (metric: Metric) => void;

@@ -9,7 +9,7 @@ import type {Metric} from 'stats/metrics';
 import type {PlayerCounts} from 'stats/playerCounts';
 import {listAppearances, type Appearance} from 'stats/playerSeason';
 import {buildSeasonReport, type SeasonRoster} from 'stats/report';
-import type {SpotRecord} from 'stats/totals';
+import type {Totals} from 'stats/totals';
 
 interface InitialSelection {
   statisticId: KeyStatisticId;
@@ -20,7 +20,7 @@ interface PlayerReportViewModel {
   /** Undefined until the player has entered a final match. */
   seasonCounts: PlayerCounts | undefined;
   appearances: Appearance[];
-  spots: SpotRecord[];
+  spots: Totals['spots'];
   initialSelection: InitialSelection;
   onOpenMetric: (metric: Metric) => void;
 }

@@ -39,7 +39,7 @@ interface FactCardViewModel {
   reception: FactText;
   scorers: FactText;
   opponentKills: FactText;
-  killSpots: SpotRecord[];
+  killSpots: readonly SpotRecord[];
   /** Substitutions and timeouts: those left in a live set, those used in a finished one. */
   allowances: Allowance[];
 }

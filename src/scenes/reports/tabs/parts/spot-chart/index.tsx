@@ -36,7 +36,7 @@ export function SpotChart({
       />
     );
   }
-  const spots = filterSpots(skillSpots, filter);
+  const spots = filterSpots(report.totals.spots, filter);
   const counts =
     team === 'us' ? report.boxScore.total : report.boxScore.opponent;
   return (
