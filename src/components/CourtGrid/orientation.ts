@@ -1,4 +1,4 @@
-import type {FlexStyle} from 'react-native';
+import {StyleSheet, type FlexStyle} from 'react-native';
 
 import type {Spot} from 'types/rally';
 
@@ -8,20 +8,20 @@ export type NetEdge = 'top' | 'right' | 'bottom' | 'left';
 type Direction = Pick<FlexStyle, 'flexDirection'>;
 
 /** Lays children out from the net to the end line. */
-export const FROM_NET: Record<NetEdge, Direction> = {
+export const FROM_NET: Record<NetEdge, Direction> = StyleSheet.create({
   top: {flexDirection: 'column'},
   right: {flexDirection: 'row-reverse'},
   bottom: {flexDirection: 'column-reverse'},
   left: {flexDirection: 'row'},
-};
+});
 
 /** Lays children out from the defenders' left to their right. */
-export const ALONG_NET: Record<NetEdge, Direction> = {
+export const ALONG_NET: Record<NetEdge, Direction> = StyleSheet.create({
   top: {flexDirection: 'row'},
   right: {flexDirection: 'column'},
   bottom: {flexDirection: 'row-reverse'},
   left: {flexDirection: 'column-reverse'},
-};
+});
 
 export const OPPOSITE_EDGE: Record<NetEdge, NetEdge> = {
   top: 'bottom',

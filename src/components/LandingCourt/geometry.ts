@@ -19,6 +19,10 @@ export function getCourtInsets(netEdge: NetEdge): CourtInsets {
   };
 }
 
+export function convertToPercentage(fraction: number): `${number}%` {
+  return `${fraction * 100}%`;
+}
+
 function roundCoordinate(coordinate: number): number {
   // Adding 0 turns -0 into 0, which JSON would otherwise change on the way to the database.
   return Math.round(coordinate * 1000) / 1000 + 0;

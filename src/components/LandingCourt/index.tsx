@@ -1,10 +1,5 @@
 import {memo, useLayoutEffect, useRef, type ReactElement} from 'react';
-import {
-  View,
-  type DimensionValue,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import type {Spot, Team} from 'types/rally';
 import {
@@ -18,8 +13,8 @@ import {Text} from 'components/Text';
 import {translate} from 'i18n';
 import {isOutOfBounds} from 'rules/zones';
 
-import {convertTapToSpot, getCourtInsets} from './geometry';
-import {useStyles} from './styles';
+import {convertTapToSpot, convertToPercentage} from './geometry';
+import {COURT_POSITIONS, useStyles} from './styles';
 import {TapLayer, type TapHandler} from './TapLayer';
 
 interface LandingCourtProps {
@@ -34,10 +29,6 @@ interface LandingCourtProps {
   onSpot: (spot: Spot) => void;
   /** Must give the court a size. */
   style?: StyleProp<ViewStyle>;
-}
-
-function convertToPercentage(fraction: number): DimensionValue {
-  return `${fraction * 100}%`;
 }
 
 const CourtLines = memo(function CourtLinesView({
@@ -76,13 +67,6 @@ export function LandingCourt({
   useLayoutEffect(() => {
     tapHandlerRef.current = point => onSpot(convertTapToSpot(point, netEdge));
   }, [netEdge, onSpot]);
-  const {top, right, bottom, left} = getCourtInsets(netEdge);
-  const courtPosition = {
-    top: convertToPercentage(top),
-    right: convertToPercentage(right),
-    bottom: convertToPercentage(bottom),
-    left: convertToPercentage(left),
-  };
   const marker = spot && convertSpotToView(spot, netEdge);
   return (
     <View style={[styles.surround, style]}>
@@ -98,7 +82,7 @@ export function LandingCourt({
           styles[half],
           !isIdle && styles.activeCourt,
           NET_EDGE_STYLES[netEdge],
-          courtPosition,
+          COURT_POSITIONS[netEdge],
         ]}>
         <CourtLines netEdge={netEdge} />
         <View style={[styles.layer, styles.caption]}>

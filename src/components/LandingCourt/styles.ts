@@ -1,5 +1,27 @@
+import {StyleSheet, type ViewStyle} from 'react-native';
+
+import type {NetEdge} from 'components/CourtGrid/orientation';
 import {colors} from 'configuration/colors';
 import {createStylesHook, radii, spacing} from 'theme';
+
+import {convertToPercentage, getCourtInsets} from './geometry';
+
+function buildCourtPosition(netEdge: NetEdge): ViewStyle {
+  const {top, right, bottom, left} = getCourtInsets(netEdge);
+  return {
+    top: convertToPercentage(top),
+    right: convertToPercentage(right),
+    bottom: convertToPercentage(bottom),
+    left: convertToPercentage(left),
+  };
+}
+
+export const COURT_POSITIONS = StyleSheet.create({
+  top: buildCourtPosition('top'),
+  right: buildCourtPosition('right'),
+  bottom: buildCourtPosition('bottom'),
+  left: buildCourtPosition('left'),
+});
 
 export const useStyles = createStylesHook(({isTablet}) => {
   const markerSize = isTablet ? 26 : 18;
