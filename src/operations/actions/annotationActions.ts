@@ -1,6 +1,7 @@
 import type {RallyAnalysis} from 'types/analysis';
 import type {Rally} from 'types/rally';
 import type {MatchState, RallyEntry, SetState} from 'types/state';
+import {findPromptedRallyEntry} from 'rules/promptedRally';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import {
   annotateTouch,
@@ -9,7 +10,7 @@ import {
   findSpotTargetIndex,
   type TouchChanges,
 } from 'rules/rally/annotations';
-import {findLatestRallyEntry, isRallyEntry, locateEvent} from 'rules/selectors';
+import {isRallyEntry, locateEvent} from 'rules/selectors';
 
 import {upsertEvent} from './logUpdates';
 import type {ActionResult, AnnotationAction} from './types';
@@ -30,7 +31,7 @@ function findTargetRally(
       : null;
   }
   const set = state.sets.at(-1);
-  const entry = set && findLatestRallyEntry(set);
+  const entry = set && findPromptedRallyEntry(set);
   return entry ? {set, entry} : null;
 }
 
