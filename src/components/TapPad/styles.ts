@@ -1,6 +1,8 @@
 import {colors} from 'configuration/colors';
 import {createStylesHook, MIN_TOUCH_SIZE, radii, spacing} from 'theme';
 
+export const DISABLED_PAD_OPACITY = 0.3;
+
 export const GUIDE_HIGHLIGHT = {
   borderWidth: 3,
   borderColor: colors.gold,
@@ -18,7 +20,7 @@ export const useStyles = createStylesHook(({isTablet, isLandscape}) => {
       borderRadius: radii.control,
       borderWidth: 1,
     },
-    disabledFace: {opacity: 0.3},
+    disabledFace: {opacity: DISABLED_PAD_OPACITY},
     labeledFace: {
       flexDirection: isTablet ? 'row' : 'column',
       gap: isTablet ? spacing.sm : 0,

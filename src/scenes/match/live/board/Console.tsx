@@ -37,10 +37,14 @@ function Outcomes(): ReactElement {
   const {controller} = useBoard();
   const servingTeam = useLiveView(view => view.servingTeam);
   const enabledOutcomes = useLiveView(view => view.enabledOutcomes);
+  const isLocked = useLiveView(
+    view => view.areOutcomesLocked && view.setEnd === null,
+  );
   return (
     <OutcomeGrid
       servingTeam={servingTeam}
       enabledOutcomes={enabledOutcomes}
+      isLocked={isLocked}
       onSelect={controller.recordOutcome}
       style={styles.outcomes}
     />

@@ -1,8 +1,7 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 
-import type {Outcome} from 'types/rally';
+import type {Outcome, TouchKind} from 'types/rally';
 import {describeRefusal} from 'formatting/errors';
-import {runAfterPaint} from './runAfterPaint';
 import type {MatchNames} from 'formatting/logEntries';
 import {translate} from 'i18n';
 import type {AnnotationAction, MatchAction} from 'operations/actions/types';
@@ -11,6 +10,7 @@ import {Store} from 'operations/Store';
 import type {Haptics} from 'services/system';
 
 import {buildLiveView, type LiveView} from './liveView';
+import {runAfterPaint} from './runAfterPaint';
 
 /** Outcomes are disabled this long after a rally, so that a bouncing finger scores once. */
 const OUTCOME_LOCK_MS = 250;
@@ -20,8 +20,8 @@ export class LiveController extends Store<LiveView> {
   private readonly recorder: MatchRecorder;
   private readonly names: MatchNames;
   private readonly haptics: Haptics;
-  private outcomeLockTimer: ReturnType<typeof setTimeout> | null = null;
-  private defersView = false;
+  private outcomeLockTimer: ReturnType<typeof setTimeout> | undefined;
+  private isRecordingTouch = false;
   private cancelDeferredView: (() => void) | undefined;
 
   constructor(recorder: MatchRecorder, names: MatchNames, haptics: Haptics) {
@@ -34,7 +34,7 @@ export class LiveController extends Store<LiveView> {
   /** Follows the recorder, which other scenes change too. Returns the function that disconnects. */
   connect(): () => void {
     const unsubscribe = this.recorder.subscribe(() => {
-      if (!this.defersView) {
+      if (!this.isRecordingTouch) {
         this.publishView();
       }
     });
@@ -47,36 +47,41 @@ export class LiveController extends Store<LiveView> {
   }
 
   dispatch(action: MatchAction): void {
-    this.haptics.confirmTap();
-    const wasLocked = this.outcomeLockTimer !== null;
-    this.unlockOutcomes();
-    // A touch that ends the outcome lock must enable the outcomes at once.
-    if (action.type === 'recordTouch' && !wasLocked) {
-      this.recordTouch(action);
-    } else {
-      this.applyAction(action);
+    this.confirmTap();
+    this.applyAction(action);
+  }
+
+  /** Records the touch and marks its pad in this frame. The trail and the prompts follow in the next. */
+  recordTouch(playerId: string, override?: TouchKind): void {
+    this.setState({...this.getState(), lastTappedPlayerId: playerId});
+    this.cancelDeferredView?.();
+    this.cancelDeferredView = runAfterPaint(() => this.publishView());
+    this.isRecordingTouch = true;
+    try {
+      this.dispatch({type: 'recordTouch', playerId, override});
+    } finally {
+      this.isRecordingTouch = false;
     }
   }
 
   /** A prompt is drawn a frame after the touch that opens it, so the recorder decides whether a press on it counts. */
   answerPrompt(action: AnnotationAction): void {
-    if (typeof this.recorder.preview(action) !== 'string') {
-      this.dispatch(action);
+    if (this.recorder.dispatch(action) === null) {
+      this.confirmTap();
     }
   }
 
   readonly recordOutcome = (outcome: Outcome): void => {
-    if (this.outcomeLockTimer !== null) {
+    if (this.getState().areOutcomesLocked) {
       return;
     }
     this.haptics.confirmOutcome();
-    this.startOutcomeLock();
+    this.lockOutcomes();
     this.applyAction({type: 'recordOutcome', outcome});
   };
 
   readonly undo = (): void => {
-    this.haptics.confirmTap();
-    this.unlockOutcomes();
+    this.confirmTap();
     const step = this.recorder.undo();
     this.publishView(
       step === null
@@ -87,18 +92,27 @@ export class LiveController extends Store<LiveView> {
     );
   };
 
-  /** For a dialog that closes: a bounce on its button would land on the outcome below. */
+  /** Also for a dialog that closes: a bounce on its button would land on the outcome below. */
   lockOutcomes(): void {
-    this.startOutcomeLock();
-    this.publishView(this.getState().statusText);
+    clearTimeout(this.outcomeLockTimer);
+    this.outcomeLockTimer = setTimeout(
+      () => this.unlockOutcomes(),
+      OUTCOME_LOCK_MS,
+    );
+    this.setState({...this.getState(), areOutcomesLocked: true});
   }
 
-  private startOutcomeLock(): void {
+  private unlockOutcomes(): void {
+    if (this.getState().areOutcomesLocked) {
+      clearTimeout(this.outcomeLockTimer);
+      this.setState({...this.getState(), areOutcomesLocked: false});
+    }
+  }
+
+  /** A tap on another control is no bounce, so it ends the outcome lock. */
+  private confirmTap(): void {
+    this.haptics.confirmTap();
     this.unlockOutcomes();
-    this.outcomeLockTimer = setTimeout(() => {
-      this.unlockOutcomes();
-      this.publishView(this.getState().statusText);
-    }, OUTCOME_LOCK_MS);
   }
 
   private applyAction(action: MatchAction): void {
@@ -108,35 +122,16 @@ export class LiveController extends Store<LiveView> {
     }
   }
 
-  private unlockOutcomes(): void {
-    if (this.outcomeLockTimer !== null) {
-      clearTimeout(this.outcomeLockTimer);
-      this.outcomeLockTimer = null;
-    }
-  }
-
-  /** Marks the tapped pad in this frame. The trail and the prompts follow in the next. */
-  private recordTouch(
-    action: Extract<MatchAction, {type: 'recordTouch'}>,
-  ): void {
-    this.setState({...this.getState(), lastTappedPlayerId: action.playerId});
-    this.cancelDeferredView?.();
-    this.cancelDeferredView = runAfterPaint(() => this.publishView());
-    this.defersView = true;
-    this.applyAction(action);
-    this.defersView = false;
-  }
-
   /** `message` replaces the status text until the next change. Unchanged slices keep their identity. */
   private publishView(message?: string): void {
     this.cancelDeferredView?.();
+    const previousView = this.getState();
     const view = buildLiveView(this.recorder.getState(), this.names);
     this.setState(
-      replaceEqualDeep(this.getState(), {
+      replaceEqualDeep(previousView, {
         ...view,
         statusText: message ?? view.statusText,
-        enabledOutcomes:
-          this.outcomeLockTimer === null ? view.enabledOutcomes : [],
+        areOutcomesLocked: previousView.areOutcomesLocked,
       }),
     );
   }

@@ -6,15 +6,10 @@ import type {MatchNames} from 'formatting/logEntries';
 import {listAvailableLiberoIds} from 'rules/availablePlayers';
 import {findReplacedPlayerId, getServerId} from 'rules/libero';
 import {isOutcomePossible} from 'rules/outcomes';
+import {findPromptedRallyEntry} from 'rules/promptedRally';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
-import {hasSameScore} from 'rules/sameScore';
 import {getMatchResult} from 'rules/scoring';
-import {
-  findLatestRallyEntry,
-  findLiveSet,
-  findOpenRally,
-  summarizeSet,
-} from 'rules/selectors';
+import {findLiveSet, findOpenRally, summarizeSet} from 'rules/selectors';
 import {countSubstitutionsLeft} from 'rules/substitutions';
 import {countTimeoutsLeft} from 'rules/timeouts';
 
@@ -58,6 +53,8 @@ export interface LiveView extends RallyView {
   court: CourtView;
   lastTappedPlayerId: string | null;
   enabledOutcomes: Outcome[];
+  /** `LiveController` sets this while it ignores a bouncing finger. */
+  areOutcomesLocked: boolean;
   statusText: string;
   /** Null while the set is live. */
   setEnd: SetEndView | null;
@@ -71,10 +68,9 @@ export function getLastSet({sets, log}: MatchState): SetState {
   return set;
 }
 
-/** Null once points without a rally have followed it: a spot or rating would then be meant for one of those. */
 function analyzeLatestRally(set: SetState, {rules}: Match): LatestRally | null {
-  const entry = findLatestRallyEntry(set);
-  if (entry === null || !hasSameScore(entry.after, set.current)) {
+  const entry = findPromptedRallyEntry(set);
+  if (entry === null) {
     return null;
   }
   return {
@@ -144,6 +140,7 @@ export function buildLiveView(state: MatchState, names: MatchNames): LiveView {
     enabledOutcomes: OUTCOMES.filter(
       outcome => isLive && isOutcomePossible(outcome, {servingTeam, touches}),
     ),
+    areOutcomesLocked: false,
     statusText: describeStatus(set, latest, match.endingsOnly, names),
     setEnd: isLive ? null : buildSetEnd(state, set),
   };

@@ -12,6 +12,8 @@ import {useStyles} from './styles';
 interface OutcomeGridProps {
   servingTeam: Team;
   enabledOutcomes: readonly Outcome[];
+  /** Shows the whole grid as disabled without rendering its pads again. `onSelect` must ignore presses meanwhile. */
+  isLocked?: boolean;
   /** For an editor; leave it out when a press ends the rally. */
   selectedOutcome?: Rally['outcome'];
   onSelect: (outcome: Outcome) => void;
@@ -34,6 +36,7 @@ const COLUMN_ORDER: Outcome[] = [
 export function OutcomeGrid({
   servingTeam,
   enabledOutcomes,
+  isLocked = false,
   selectedOutcome,
   onSelect,
   style,
@@ -62,7 +65,11 @@ export function OutcomeGrid({
     </View>
   );
   return (
-    <View style={[styles.grid, style]}>
+    // A collapsable view would be created and removed natively with each lock.
+    <View
+      collapsable={false}
+      aria-disabled={isLocked}
+      style={[styles.grid, isLocked && styles.lockedGrid, style]}>
       {renderRow('us', 'green')}
       {renderRow('them', 'accent')}
     </View>

@@ -1,8 +1,10 @@
+import {DISABLED_PAD_OPACITY} from 'components/TapPad/styles';
 import {colors} from 'configuration/colors';
 import {createStylesHook, MIN_TOUCH_SIZE} from 'theme';
 
 export const useStyles = createStylesHook(({padGap}) => ({
   grid: {gap: padGap},
+  lockedGrid: {opacity: DISABLED_PAD_OPACITY},
   row: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -12,7 +12,7 @@ export function OpponentPads({children}: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const {controller} = useBoard();
   const recordPossession = (override?: TouchKind): void =>
-    controller.dispatch({type: 'recordTouch', playerId: OPPONENT_ID, override});
+    controller.recordTouch(OPPONENT_ID, override);
   return (
     <View style={styles.opponentPads}>
       <LabeledPad

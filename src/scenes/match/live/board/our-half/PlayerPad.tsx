@@ -101,7 +101,7 @@ export const PlayerPad = memo(function PlayerPadView(
         player ? formatPlayer(player) : translate('touches.unknownPlayer')
       }
       accessibilityHint={isServing ? translate('live.serving') : undefined}
-      onPress={() => controller.dispatch({type: 'recordTouch', playerId})}>
+      onPress={() => controller.recordTouch(playerId)}>
       <PlayerFace {...props} />
     </TapTarget>
   );
