@@ -1,12 +1,11 @@
 import {useEffect, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {FormProvider} from 'react-hook-form';
 
 import {ConfirmDialog} from 'components/ConfirmDialog';
 import {Notice} from 'components/Notice';
-import {FormTextField} from 'components/TextField/FormTextField';
 import {translate} from 'i18n';
+import {PlayerIdentityFields} from 'scenes/shared/PlayerIdentityFields';
 
-import {useStyles} from './styles';
 import type {NewPlayerViewModel} from './useNewPlayerViewModel';
 
 interface NewPlayerDialogProps {
@@ -18,8 +17,7 @@ export function NewPlayerDialog({
   viewModel: {form, inactivePlayer, isSaving, failureMessage, onSubmit},
   onDismiss,
 }: NewPlayerDialogProps): ReactElement {
-  const styles = useStyles();
-  const {control, setFocus} = form;
+  const {setFocus} = form;
   // Dialog dismisses the keyboard when it mounts, which would undo autoFocus.
   useEffect(() => setFocus('jersey'), [setFocus]);
   return (
@@ -33,29 +31,15 @@ export function NewPlayerDialog({
       confirmDisabled={isSaving}
       onConfirm={onSubmit}
       onDismiss={onDismiss}>
-      <View style={styles.fields}>
-        <View style={styles.jerseyField}>
-          <FormTextField
-            control={control}
-            name="jersey"
-            label={translate('roster.form.jersey')}
-            placeholder={translate('roster.form.jerseyPlaceholder')}
-            keyboardType="number-pad"
-          />
-        </View>
-        <View style={styles.nameField}>
-          <FormTextField
-            control={control}
-            name="name"
-            label={translate('roster.form.name')}
-            placeholder={
-              inactivePlayer?.name ?? translate('roster.form.namePlaceholder')
-            }
-            readOnly={inactivePlayer !== undefined}
-            autoCapitalize="words"
-          />
-        </View>
-      </View>
+      <FormProvider {...form}>
+        <PlayerIdentityFields
+          nameInputProps={
+            inactivePlayer
+              ? {placeholder: inactivePlayer.name, readOnly: true}
+              : {}
+          }
+        />
+      </FormProvider>
       {inactivePlayer && (
         <Notice
           message={translate('substitution.newPlayer.inactive', {
