@@ -26,7 +26,7 @@ export function deriveEndingKind(
   context: RallyContext,
 ): TouchKind {
   const {taps, ending} = getTapRun(rally, touchIndex);
-  const [tap, nextTap] = taps;
+  const tap = taps[0];
   const firstHitKind = rally.servingTeam === 'them' ? 'pass' : 'dig';
   if (ending === 'block') {
     return 'block';
@@ -37,7 +37,7 @@ export function deriveEndingKind(
   if (ending === 'opponentPoint') {
     return 'dig';
   }
-  if (tap === undefined || nextTap !== undefined) {
+  if (tap === undefined || taps.length > 1) {
     return 'set';
   }
   return ending === 'error'

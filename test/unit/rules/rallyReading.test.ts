@@ -73,3 +73,9 @@ test.each([
     OUTCOMES.filter(outcome => !isOutcomePossible(outcome, rally)),
   ).toEqual(expected);
 });
+
+test('an unknown player is no blocker in a possession before the winning block', () => {
+  expect(formatKinds(playRally('us', 'opp ? 12 opp 9 block'))).toBe(
+    '(serve), attack, dig, attack, attack, block',
+  );
+});
