@@ -3,13 +3,13 @@ import {View} from 'react-native';
 
 import type {Player} from 'types/player';
 import {JerseyBadge} from 'components/JerseyBadge';
-import {MetricButton} from 'components/MetricButton';
 import {Panel} from 'components/Panel';
 import {Text} from 'components/Text';
 import {joinDetails} from 'formatting/details';
 import {describePositions} from 'formatting/seasons';
 import {buildPlayerCell} from 'formatting/tables/appearanceTable';
 import {translate} from 'i18n';
+import {FigureTile} from 'scenes/reports/tabs/parts/figure-tile';
 import {KEY_STATISTIC_IDS} from 'stats/leaders';
 import type {PlayerCounts} from 'stats/playerCounts';
 
@@ -48,29 +48,14 @@ export function SeasonLine({
         </View>
       </View>
       <View style={styles.grid}>
-        {KEY_STATISTIC_IDS.map(statisticId => {
-          const label = translate(`seasonReport.statistics.${statisticId}`);
-          const cell = buildPlayerCell(player.id, seasonCounts, statisticId);
-          return (
-            <MetricButton
-              key={statisticId}
-              label={label}
-              cell={cell}
-              style={styles.cell}>
-              <Text variant="label" tone="gold" align="center">
-                {label}
-              </Text>
-              <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-                {cell.text}
-              </Text>
-              {cell.detail !== null && (
-                <Text variant="caption" tone="muted" align="center">
-                  {cell.detail}
-                </Text>
-              )}
-            </MetricButton>
-          );
-        })}
+        {KEY_STATISTIC_IDS.map(statisticId => (
+          <FigureTile
+            key={statisticId}
+            label={translate(`seasonReport.statistics.${statisticId}`)}
+            cell={buildPlayerCell(player.id, seasonCounts, statisticId)}
+            style={styles.cell}
+          />
+        ))}
       </View>
     </Panel>
   );

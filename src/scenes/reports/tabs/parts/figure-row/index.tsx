@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {MetricButton} from 'components/MetricButton';
-import {Text} from 'components/Text';
 import type {TableTotal} from 'formatting/tables/reportTable';
+import {FigureTile} from 'scenes/reports/tabs/parts/figure-tile';
 
 import {useStyles} from './styles';
 
@@ -18,23 +17,13 @@ export function FigureRow({totals, labelField}: FigureRowProps): ReactElement {
   return (
     <View style={styles.row}>
       {totals.map(({column, cell}) => (
-        <MetricButton
+        <FigureTile
           key={column.id}
-          label={column.name}
+          label={column[labelField]}
+          spokenLabel={column.name}
           cell={cell}
-          style={[styles.tile, labelField === 'name' && styles.wideTile]}>
-          <Text variant="label" tone="gold" align="center">
-            {column[labelField]}
-          </Text>
-          <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-            {cell.text}
-          </Text>
-          {cell.detail !== null && (
-            <Text variant="caption" tone="muted" align="center">
-              {cell.detail}
-            </Text>
-          )}
-        </MetricButton>
+          style={[styles.tile, labelField === 'name' && styles.wideTile]}
+        />
       ))}
     </View>
   );
