@@ -1,5 +1,3 @@
-import CRC32 from 'crc-32';
-
 import type {BackupManifest, VersionedMatch} from 'types/backup';
 import type {SetEvent} from 'types/events';
 import type {PlayersById} from 'types/player';
@@ -10,6 +8,7 @@ import {
   DELETED_PLAYER_PREFIX,
   PLAYER_NUMBER_PREFIX,
 } from 'configuration/backup';
+import {computeChecksum} from 'formatting/checksum';
 import {mapPlayerIds} from 'rules/playerReferences';
 
 /** An ASCII file survives a change of encoding, and its length is its size in bytes. */
@@ -22,7 +21,7 @@ function escapeNonAscii(json: string): string {
 
 function serializeLine(content: object): string {
   const json = JSON.stringify(content);
-  return `{"checksum":${CRC32.str(json)},"content":${escapeNonAscii(json)}}`;
+  return `{"checksum":${computeChecksum(json)},"content":${escapeNonAscii(json)}}`;
 }
 
 /** JSON omits undefined fields. Touches are most of a file, and most of their fields are null. */

@@ -1,4 +1,3 @@
-import CRC32 from 'crc-32';
 import {z} from 'zod';
 
 import type {BackupManifest, MatchLabel, VersionedMatch} from 'types/backup';
@@ -8,6 +7,7 @@ import {
   DELETED_PLAYER_PREFIX,
   PLAYER_NUMBER_PREFIX,
 } from 'configuration/backup';
+import {computeChecksum} from 'formatting/checksum';
 import {formatMatchLabel} from 'formatting/matchLabels';
 import {translate, type TranslationKey} from 'i18n';
 import {mapPlayerIds} from 'rules/playerReferences';
@@ -60,7 +60,7 @@ function parseContentLine<Content>(
       path: result.error.issues[0]?.path.join('.') ?? '',
     });
   }
-  if (CRC32.str(JSON.stringify(line.content)) !== line.checksum) {
+  if (computeChecksum(JSON.stringify(line.content)) !== line.checksum) {
     throw new BackupError('backup.errors.alteredPart', {partName});
   }
   return result.data;
