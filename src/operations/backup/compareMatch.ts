@@ -31,6 +31,14 @@ function summarizeCopy(log: MatchLog): MatchCopySummary {
   };
 }
 
+function hasSameContent(incomingLog: MatchLog, storedLog: MatchLog): boolean {
+  // Parsing drops unknown fields, as it did for `incomingLog`. It copies the whole log, so it comes last.
+  return (
+    dequal(incomingLog, storedLog) ||
+    dequal(incomingLog, matchLogSchema.parse(storedLog))
+  );
+}
+
 export async function compareMatch(
   repository: Repository,
   incoming: VersionedMatch,
@@ -46,18 +54,21 @@ export async function compareMatch(
   if (storedVersion === undefined) {
     return {...comparison, relation: 'added', storedSummary: null};
   }
-  const readableLog = await findReadableLog(repository, id);
-  // Parsing drops unknown fields, as it did for the incoming log.
-  const storedLog = readableLog && matchLogSchema.parse(readableLog);
+  const storedLog = await findReadableLog(repository, id);
   const incomingLog = mapPlayerIds(
     incoming.value,
     playerId => storedPlayerIds.get(playerId) ?? playerId,
   );
+  if (storedLog && hasSameContent(incomingLog, storedLog)) {
+    return {
+      ...comparison,
+      relation: 'identical',
+      storedSummary: comparison.incomingSummary,
+    };
+  }
   return {
     ...comparison,
-    relation: dequal(incomingLog, storedLog)
-      ? 'identical'
-      : compareVersions(incoming.versionIds, storedVersion),
+    relation: compareVersions(incoming.versionIds, storedVersion),
     storedSummary: storedLog && summarizeCopy(storedLog),
   };
 }

@@ -59,6 +59,14 @@ test('a match can move back and forth repeatedly', async () => {
   expect(await loadScore(first)).toEqual([4, 0]);
 });
 
+test('a copy is identical although the stored log has an unknown field', async () => {
+  await first.database.execute(
+    "UPDATE events SET payload = json_set(payload, '$.unknownField', 1)",
+  );
+
+  expect(await getRelation(first, initialText)).toBe('identical');
+});
+
 test('a continuation is newer although its device clock is a year behind', async () => {
   second.clock.advanceTime(-YEAR_MS);
   await recordEvents(second, matchId, '5 ace');
