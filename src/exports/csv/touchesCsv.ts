@@ -68,6 +68,8 @@ const COLUMNS: Column[] = [
   ['videoSeconds', ({rally}) => rally.entry.event.videoSeconds],
 ];
 
+const VALUE_GETTERS = COLUMNS.map(([, getValue]) => getValue);
+
 function formatMatchRows(
   {state, sets}: AnalyzedMatch,
   players: readonly Player[],
@@ -87,7 +89,7 @@ function formatMatchRows(
           player: playersById.get(touch.playerId),
           spot: acceptsSpot(touch) ? getSpot(touch) : null,
         };
-        return COLUMNS.map(([, getValue]) => getValue(record));
+        return VALUE_GETTERS.map(getValue => getValue(record));
       }),
     ),
   );

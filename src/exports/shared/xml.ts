@@ -5,8 +5,9 @@ export function replaceControlCharacters(text: string): string {
   return text.replace(/[^\u0020-\ufffd]/g, ' ');
 }
 
-const cleanValue = (_name: string, value: unknown): string =>
-  replaceControlCharacters(String(value));
+/** A number needs no cleaning, and the builder does not search it for characters to escape. */
+const cleanValue = (_name: string, value: unknown): string | number =>
+  typeof value === 'number' ? value : replaceControlCharacters(String(value));
 
 const builder = new XmlBuilder({
   attributeNamePrefix: '',

@@ -165,9 +165,9 @@ function buildMoments(source: MatchSource): object[] {
   return moments.map(({timeMs = 0, tags}) => {
     // The format requires times that never decrease.
     startTimeMs = Math.max(startTimeMs, Math.round(timeMs));
-    const tag = Object.entries(tags).flatMap(([key, value]) =>
-      value === undefined ? [] : [{key, value}],
-    );
+    const tag = Object.keys(tags)
+      .filter(key => tags[key] !== undefined)
+      .map(key => ({key, value: tags[key]}));
     return {startTimeMs, tags: {tag}};
   });
 }

@@ -1,5 +1,6 @@
 import removeAccents from 'remove-accents';
 
+import type {ClassifiedTouch} from 'types/analysis';
 import type {PlayersById} from 'types/player';
 import {TEAMS} from 'types/rally';
 import {getMatchSource} from 'exports/shared/matchSource';
@@ -26,10 +27,31 @@ function buildLabel(group: string, text: string | number): object {
   };
 }
 
+type TouchLabelBuilder = (touch: ClassifiedTouch) => object;
+
+/** A match has hundreds of touches and a few dozen distinct labels, so each is built once. */
+function createTouchLabelBuilder(playersById: PlayersById): TouchLabelBuilder {
+  const labels = new Map<string, object>();
+  return ({kind, playerId}) => {
+    const key = `${kind} ${playerId}`;
+    const label =
+      labels.get(key) ??
+      buildLabel(
+        translate('exportFiles.touchGroup', {
+          kind: translate(`volleyball.kinds.${kind}`),
+        }),
+        formatPlayerId(playerId, playersById),
+      );
+    labels.set(key, label);
+    return label;
+  };
+}
+
 function buildInstance(
   {set, entry, analysis, startMs, endMs}: Clip,
   index: number,
   playersById: PlayersById,
+  buildTouchLabel: TouchLabelBuilder,
 ): object {
   const {event, after} = entry;
   const ourTouches = analysis.touches.filter(
@@ -55,25 +77,19 @@ function buildInstance(
         translate('exportFiles.columns.outcome'),
         describeRally(event, analysis, playersById),
       ),
-      ...ourTouches.map(({kind, playerId}) =>
-        buildLabel(
-          translate('exportFiles.touchGroup', {
-            kind: translate(`volleyball.kinds.${kind}`),
-          }),
-          formatPlayerId(playerId, playersById),
-        ),
-      ),
+      ...ourTouches.map(buildTouchLabel),
     ],
   };
 }
 
 export function writeSportscode(report: Report): string {
   const {sets, playersById} = getMatchSource(report);
+  const buildTouchLabel = createTouchLabelBuilder(playersById);
   return buildXml({
     file: {
       ALL_INSTANCES: {
         instance: listClips(sets).map((clip, index) =>
-          buildInstance(clip, index, playersById),
+          buildInstance(clip, index, playersById, buildTouchLabel),
         ),
       },
       ROWS: {
