@@ -16,7 +16,7 @@ export interface AnalyzedMatches {
 interface LoadOptions {
   /** Loads these matches of the season, whatever their status, instead of its final matches. */
   matchIds?: readonly string[];
-  /** Called at each yield, so never for a load that fits in one time slice. */
+  /** Called only at a yield, so never for a load that fits in one time slice. */
   onProgress?: ProgressListener;
   signal?: AbortSignal;
 }

@@ -102,7 +102,7 @@ test('runs pending timers between matches once a time slice has elapsed', async 
   expect(loadCountAtTimer).toBe(1);
 });
 
-test('reports progress at each yield', async () => {
+test('reports progress at the first yield', async () => {
   const {loadSeason} = await createSlowSeason();
   const onProgress = jest.fn();
   await loadSeason({onProgress});

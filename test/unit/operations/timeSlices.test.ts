@@ -1,4 +1,4 @@
-import {mapInTimeSlices} from 'operations/timeSlices';
+import {mapInTimeSlices, PROGRESS_INTERVAL_MS} from 'operations/timeSlices';
 
 import {createSimulatedEnvironment} from '../../../dev/simulatedEnvironment';
 
@@ -21,3 +21,19 @@ test.each([100, -100])(
     expect(results).toEqual([false, true]);
   },
 );
+
+test('reports progress once in each progress interval', async () => {
+  const {clock} = createSimulatedEnvironment();
+  const completedCounts = [];
+
+  await mapInTimeSlices(
+    [1, 2, 3, 4, 5, 6],
+    () => clock.advanceTime(PROGRESS_INTERVAL_MS / 2),
+    {
+      clock,
+      onProgress: ({completedCount}) => completedCounts.push(completedCount),
+    },
+  );
+
+  expect(completedCounts).toEqual([1, 3, 5]);
+});
