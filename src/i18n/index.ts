@@ -14,23 +14,30 @@ export type TranslationKey = KeyPaths<typeof en>;
 
 const i18n = new I18n({en});
 
+type TranslationValues = Record<string, string | number>;
+
 // The default interpolation rescans inserted values, which would corrupt a name containing "%{…}".
-i18n.interpolate = (_i18n, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
+function insertValues(template: string, values: TranslationValues): string {
+  return template.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
     String(values[name]),
   );
+}
+i18n.interpolate = (_i18n, template, values) => insertValues(template, values);
 
 // A lookup allocates a dozen objects, and a tap or a table repeats the same few keys.
-const constantTexts = new Map<TranslationKey, string>();
+const templates = new Map<TranslationKey, unknown>();
 
 export function translate(
   key: TranslationKey,
-  values?: Record<string, string | number>,
+  values?: TranslationValues,
 ): string {
-  if (values !== undefined) {
+  if (!templates.has(key)) {
+    templates.set(key, i18n.get(key));
+  }
+  const template = templates.get(key);
+  // Plural forms depend on `values.count`.
+  if (typeof template !== 'string') {
     return i18n.t(key, values);
   }
-  const text: string = constantTexts.get(key) ?? i18n.t(key);
-  constantTexts.set(key, text);
-  return text;
+  return values ? insertValues(template, values) : template;
 }
