@@ -1,5 +1,5 @@
-// react-native-gesture-handler sets this style on every view that it handles.
-const GESTURE_VIEW_SELECTOR = '[style*="touch-action"]';
+// react-native-gesture-handler sets `touch-action` on every view that it handles.
+const GESTURE_VIEW_SELECTOR = '[style*="touch-action"], [data-pad-button]';
 
 /**
  * A browser follows each touch with emulated mouse events and a focus change, which a phone does not.

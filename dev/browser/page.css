@@ -37,3 +37,13 @@ body,
   padding: 24px;
   text-align: center;
 }
+
+[data-pad-button] {
+  touch-action: none;
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+[data-pad-button]:active:not([aria-disabled='true']) {
+  opacity: 0.6;
+}

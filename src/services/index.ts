@@ -9,7 +9,7 @@ import type {
 } from './files';
 import type {Storage} from './storage';
 import type {Clock, Haptics, IdGenerator, WakeLock} from './system';
-import type {ChartViewProps, DatePickerProps} from './views';
+import type {ChartViewProps, DatePickerProps, PadButtonProps} from './views';
 
 /** Everything platform-specific. The entry point passes it to `App`. */
 export interface Services {
@@ -25,4 +25,5 @@ export interface Services {
   viewCapture: ViewCapture;
   ChartView: ComponentType<ChartViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  PadButton: ComponentType<PadButtonProps>;
 }

@@ -1,4 +1,6 @@
 import type {EChartsOption} from 'echarts';
+import type {PropsWithChildren} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
 
 export interface ChartViewProps {
   /**
@@ -15,4 +17,14 @@ export interface DatePickerProps {
   value: string;
   onChange(value: string): void;
   accessibilityLabel: string;
+}
+
+/** A recording button. It must take a tap while other fingers are down, and dim while pressed. */
+export interface PadButtonProps extends PropsWithChildren {
+  accessibilityLabel: string;
+  accessibilityHint?: string;
+  disabled?: boolean;
+  selected?: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }

@@ -62,6 +62,20 @@ test('taps 100 ms apart all register, in order', async ({page}) => {
   await expect(page.getByTestId('landing-marker')).toBeHidden();
 });
 
+test('a press that slides off its pad records nothing', async ({page}) => {
+  await getPlayerButton(page, 9).hover();
+  await page.mouse.down();
+  await getPlayerButton(page, 15).hover();
+  await page.mouse.up();
+  await tapRallies(page, '5');
+  await expectTrail(page, ['5 serve']);
+});
+
+test('a pad responds to the keyboard', async ({page}) => {
+  await getPlayerButton(page, 5).press('Enter');
+  await expectTrail(page, ['5 serve']);
+});
+
 test.describe('on a touch screen', () => {
   test.use({hasTouch: true});
 

@@ -2,6 +2,8 @@ import {render} from '@testing-library/react-native';
 import {TextInput, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {PadButton} from 'services/device/PadButton';
+
 import './configureScreenTests';
 import {App} from '../../App';
 import {createSimulatedEnvironment} from '../../dev/simulatedEnvironment';
@@ -55,6 +57,7 @@ function createTestServices(repository) {
     DatePicker: ({onChange, ...props}) => (
       <TextInput {...props} onChangeText={onChange} />
     ),
+    PadButton,
   };
 }
 

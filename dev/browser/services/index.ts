@@ -3,6 +3,7 @@ import type {Services} from 'services';
 import {ChartView} from './ChartView';
 import {DatePicker} from './DatePicker';
 import {filePicker} from './filePicker';
+import {PadButton} from './PadButton';
 import {fileCache, fileSender, pdfRenderer, viewCapture} from './sending';
 import {createStorage} from './storage';
 import {haptics, wakeLock} from './system';
@@ -23,5 +24,6 @@ export function createBrowserServices(
     viewCapture,
     ChartView,
     DatePicker,
+    PadButton,
   };
 }

@@ -13,5 +13,4 @@ export const touches = {
   serving: 'Serving',
   rotation: 'Rotation',
   serves: 'serves',
-  selected: 'Selected',
 };

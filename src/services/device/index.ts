@@ -5,6 +5,7 @@ import {DatePicker} from './DatePicker';
 import {fileCache} from './fileCache';
 import {filePicker} from './filePicker';
 import {fileSender} from './fileSender';
+import {PadButton} from './PadButton';
 import {pdfRenderer} from './pdfRenderer';
 import {createStorage} from './storage';
 import {clock, haptics, ids, wakeLock} from './system';
@@ -23,4 +24,5 @@ export const deviceServices: Services = {
   viewCapture,
   ChartView,
   DatePicker,
+  PadButton,
 };

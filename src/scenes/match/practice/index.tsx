@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {ConfirmDialog} from 'components/ConfirmDialog';
 import {Dialog} from 'components/Dialog';
 import {Page} from 'components/Screen/Page';
-import {TapGuideContext} from 'components/TapPad/guide';
 import {translate} from 'i18n';
 import {LiveBoard} from 'scenes/match/live/board';
 import {BoardContext} from 'scenes/match/live/board/context';
 import {TouchDialog} from 'scenes/match/live/dialogs/TouchDialog';
+import {TapGuideContext} from 'scenes/match/shared/TapPad/guide';
 import type {SceneProps} from 'scenes/routes';
 
 import {PromptHeader} from './PromptHeader';

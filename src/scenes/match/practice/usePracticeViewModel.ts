@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 
-import type {TapGuide} from 'components/TapPad/guide';
 import {useServices} from 'context/services';
 import {
   useBoardViewModel,
   type Board,
   type BoardCommand,
 } from 'scenes/match/live/board/context';
+import type {TapGuide} from 'scenes/match/shared/TapPad/guide';
 
 import {createPracticeMatch} from './practiceMatch';
 import {PRACTICE_STEPS} from './steps';

@@ -5,10 +5,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {LabeledPad} from 'components/TapPad/LabeledPad';
 import {Text} from 'components/Text';
 import {translate} from 'i18n';
 import {OutcomeGrid} from 'scenes/match/shared/OutcomeGrid';
+import {LabeledPad} from 'scenes/match/shared/TapPad/LabeledPad';
 import {useTokens} from 'theme';
 
 import {useBoard, useLiveView} from './context';

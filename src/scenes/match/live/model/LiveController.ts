@@ -1,16 +1,15 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 
-import type {Outcome, TouchKind} from 'types/rally';
+import type {Outcome, Spot} from 'types/rally';
 import {describeRefusal} from 'formatting/errors';
 import type {MatchNames} from 'formatting/logEntries';
 import {translate} from 'i18n';
-import type {AnnotationAction, MatchAction} from 'operations/actions/types';
+import type {MatchAction} from 'operations/actions/types';
 import type {MatchRecorder} from 'operations/MatchRecorder';
 import {Store} from 'operations/Store';
 import type {Haptics} from 'services/system';
 
 import {buildLiveView, type LiveView} from './liveView';
-import {runAfterPaint} from './runAfterPaint';
 
 /** Outcomes are disabled this long after a rally, so that a bouncing finger scores once. */
 const OUTCOME_LOCK_MS = 250;
@@ -21,8 +20,6 @@ export class LiveController extends Store<LiveView> {
   private readonly names: MatchNames;
   private readonly haptics: Haptics;
   private outcomeLockTimer: ReturnType<typeof setTimeout> | undefined;
-  private isRecordingTouch = false;
-  private cancelDeferredView: (() => void) | undefined;
 
   constructor(recorder: MatchRecorder, names: MatchNames, haptics: Haptics) {
     super(buildLiveView(recorder.getState(), names));
@@ -33,15 +30,10 @@ export class LiveController extends Store<LiveView> {
 
   /** Follows the recorder, which other scenes change too. Returns the function that disconnects. */
   connect(): () => void {
-    const unsubscribe = this.recorder.subscribe(() => {
-      if (!this.isRecordingTouch) {
-        this.publishView();
-      }
-    });
+    const unsubscribe = this.recorder.subscribe(() => this.publishView());
     this.publishView();
     return () => {
       unsubscribe();
-      this.cancelDeferredView?.();
       this.unlockOutcomes();
     };
   }
@@ -51,22 +43,9 @@ export class LiveController extends Store<LiveView> {
     this.applyAction(action);
   }
 
-  /** Records the touch and marks its pad in this frame. The trail and the prompts follow in the next. */
-  recordTouch(playerId: string, override?: TouchKind): void {
-    this.setState({...this.getState(), lastTappedPlayerId: playerId});
-    this.cancelDeferredView?.();
-    this.cancelDeferredView = runAfterPaint(() => this.publishView());
-    this.isRecordingTouch = true;
-    try {
-      this.dispatch({type: 'recordTouch', playerId, override});
-    } finally {
-      this.isRecordingTouch = false;
-    }
-  }
-
-  /** A prompt is drawn a frame after the touch that opens it, so the recorder decides whether a press on it counts. */
-  answerPrompt(action: AnnotationAction): void {
-    if (this.recorder.dispatch(action) === null) {
+  /** The court cannot be disabled as a button can, so a tap on it while no ball takes a spot is ignored. */
+  markSpot(spot: Spot): void {
+    if (this.recorder.dispatch({type: 'markSpot', spot}) === null) {
       this.confirmTap();
     }
   }
@@ -124,7 +103,6 @@ export class LiveController extends Store<LiveView> {
 
   /** `message` replaces the status text until the next change. Unchanged slices keep their identity. */
   private publishView(message?: string): void {
-    this.cancelDeferredView?.();
     const previousView = this.getState();
     const view = buildLiveView(this.recorder.getState(), this.names);
     this.setState(

@@ -4,12 +4,12 @@ import {View} from 'react-native';
 import type {PlayersById} from 'types/player';
 import {OPPONENT_ID, UNKNOWN_PLAYER_ID, type TouchKind} from 'types/rally';
 import {CourtGrid} from 'components/CourtGrid';
-import {TapPad} from 'components/TapPad';
-import {LabeledPad} from 'components/TapPad/LabeledPad';
 import {MaxFontScaleContext, Text} from 'components/Text';
 import {formatPlayer, getShortName} from 'formatting/names';
 import {translate, type TranslationKey} from 'i18n';
 import {getPlayerInZone} from 'rules/rotation';
+import {TapPad} from 'scenes/match/shared/TapPad';
+import {LabeledPad} from 'scenes/match/shared/TapPad/LabeledPad';
 
 import {useStyles} from './styles';
 

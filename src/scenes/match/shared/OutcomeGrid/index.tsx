@@ -3,9 +3,9 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import type {Outcome, Rally, Team} from 'types/rally';
 import type {ButtonTone} from 'components/Button/styles';
-import {LabeledPad} from 'components/TapPad/LabeledPad';
 import {translate} from 'i18n';
 import {getPointWinner} from 'rules/outcomes';
+import {LabeledPad} from 'scenes/match/shared/TapPad/LabeledPad';
 
 import {useStyles} from './styles';
 

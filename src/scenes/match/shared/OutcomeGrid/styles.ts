@@ -1,5 +1,5 @@
-import {DISABLED_PAD_OPACITY} from 'components/TapPad/styles';
 import {colors} from 'configuration/colors';
+import {DISABLED_PAD_OPACITY} from 'scenes/match/shared/TapPad/styles';
 import {createStylesHook, MIN_TOUCH_SIZE} from 'theme';
 
 export const useStyles = createStylesHook(({padGap}) => ({

@@ -2,9 +2,9 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {OPPONENT_ID, type TouchKind} from 'types/rally';
-import {LabeledPad} from 'components/TapPad/LabeledPad';
 import {translate} from 'i18n';
 import {useBoard} from 'scenes/match/live/board/context';
+import {LabeledPad} from 'scenes/match/shared/TapPad/LabeledPad';
 
 import {useStyles} from './styles';
 
@@ -12,7 +12,7 @@ export function OpponentPads({children}: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const {controller} = useBoard();
   const recordPossession = (override?: TouchKind): void =>
-    controller.recordTouch(OPPONENT_ID, override);
+    controller.dispatch({type: 'recordTouch', playerId: OPPONENT_ID, override});
   return (
     <View style={styles.opponentPads}>
       <LabeledPad

@@ -1,12 +1,12 @@
 import {memo, type ReactElement} from 'react';
 
-import {TapFace} from 'components/TapPad/TapFace';
-import {TapTarget} from 'components/TapPad/TapTarget';
 import {Text} from 'components/Text';
 import {formatPlayer, getShortName} from 'formatting/names';
 import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
+import {TapFace} from 'scenes/match/shared/TapPad/TapFace';
+import {TapTarget} from 'scenes/match/shared/TapPad/TapTarget';
 
 import {useStyles} from './styles';
 
@@ -74,7 +74,6 @@ function PlayerFace(props: PlayerPadProps): ReactElement {
   );
   return (
     <TapFace
-      testID={isLastTapped ? 'last-tapped' : undefined}
       controlId={playerId}
       style={[
         styles.playerFace,
@@ -101,7 +100,7 @@ export const PlayerPad = memo(function PlayerPadView(
         player ? formatPlayer(player) : translate('touches.unknownPlayer')
       }
       accessibilityHint={isServing ? translate('live.serving') : undefined}
-      onPress={() => controller.recordTouch(playerId)}>
+      onPress={() => controller.dispatch({type: 'recordTouch', playerId})}>
       <PlayerFace {...props} />
     </TapTarget>
   );

@@ -2,10 +2,10 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import type {PassRating} from 'types/rally';
-import {TapPad} from 'components/TapPad';
 import {Text} from 'components/Text';
 import {translate} from 'i18n';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
+import {TapPad} from 'scenes/match/shared/TapPad';
 
 import {useStyles} from './styles';
 
@@ -28,9 +28,8 @@ const RatingPad = memo(function RatingPadView({
       accessibilityLabel={translate('live.rating.option', {rating})}
       tone={isSelected ? 'light' : 'dark'}
       disabled={!isEnabled}
-      alwaysPressable
       selected={isSelected}
-      onPress={() => controller.answerPrompt({type: 'ratePass', rating})}
+      onPress={() => controller.dispatch({type: 'ratePass', rating})}
       faceStyle={isEnabled && !isSelected && styles.promptingFace}>
       <Text variant="title" tone={isSelected ? 'onLight' : 'normal'}>
         {rating}

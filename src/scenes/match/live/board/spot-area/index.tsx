@@ -5,13 +5,13 @@ import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {OPPOSITE_EDGE} from 'components/CourtGrid/orientation';
 import {LandingCourt} from 'components/LandingCourt';
-import {useGuidedControl} from 'components/TapPad/guide';
-import {GUIDE_HIGHLIGHT} from 'components/TapPad/styles';
 import {Text} from 'components/Text';
 import {useRuntime} from 'context/services';
 import {translate} from 'i18n';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
 import {useOurNetEdge} from 'scenes/match/live/board/useOurNetEdge';
+import {useGuidedControl} from 'scenes/match/shared/TapPad/guide';
+import {GUIDE_HIGHLIGHT} from 'scenes/match/shared/TapPad/styles';
 
 import {useStyles} from './styles';
 
@@ -36,9 +36,7 @@ function SpotPicker(): ReactElement {
       )}
       spot={prompt?.spot ?? null}
       isIdle={prompt === null}
-      onSpot={spot =>
-        runGuided(() => controller.answerPrompt({type: 'markSpot', spot}))
-      }
+      onSpot={spot => runGuided(() => controller.markSpot(spot))}
       style={[styles.fill, isTarget && GUIDE_HIGHLIGHT]}
     />
   );

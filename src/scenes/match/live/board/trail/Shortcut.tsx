@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 
-import {LabeledPad} from 'components/TapPad/LabeledPad';
 import {translate} from 'i18n';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
+import {LabeledPad} from 'scenes/match/shared/TapPad/LabeledPad';
 
 export const SHORTCUT_CONTROL_ID = 'shortcut';
 
@@ -18,9 +18,8 @@ export function Shortcut(): ReactElement {
           label={translate('live.trail.sentFree')}
           tone={shortcut.isSelected ? 'light' : 'outline'}
           disabled={!shortcut.isEnabled}
-          alwaysPressable
           selected={shortcut.isSelected}
-          onPress={() => controller.answerPrompt({type: 'toggleSentFree'})}
+          onPress={() => controller.dispatch({type: 'toggleSentFree'})}
         />
       );
     case 'alternative': {

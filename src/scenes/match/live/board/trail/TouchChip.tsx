@@ -1,10 +1,10 @@
 import {memo, type ReactElement} from 'react';
 
 import type {Team} from 'types/rally';
-import {useGuidedControl} from 'components/TapPad/guide';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useBoard} from 'scenes/match/live/board/context';
+import {useGuidedControl} from 'scenes/match/shared/TapPad/guide';
 
 import {useStyles} from './styles';
 

@@ -8,7 +8,6 @@ import {GUIDE_HIGHLIGHT, useStyles} from './styles';
 
 interface TapFaceProps extends PropsWithChildren {
   controlId: string;
-  testID?: string;
   tone?: ButtonTone;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -17,7 +16,6 @@ interface TapFaceProps extends PropsWithChildren {
 /** The visible part of a pad. It is much cheaper to render than its `TapTarget`. */
 export function TapFace({
   controlId,
-  testID,
   tone = 'dark',
   disabled,
   style,
@@ -27,7 +25,6 @@ export function TapFace({
   const {isTarget} = useGuidedControl(controlId);
   return (
     <View
-      testID={testID}
       style={[
         styles.face,
         BUTTON_TONES[tone],

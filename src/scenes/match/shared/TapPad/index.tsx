@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import type {ButtonTone} from 'components/Button/styles';
@@ -17,7 +17,7 @@ export function TapPad({
   faceStyle,
   children,
   ...targetProps
-}: PropsWithChildren<TapPadProps>): ReactElement {
+}: TapPadProps): ReactElement {
   return (
     <TapTarget {...targetProps}>
       <TapFace

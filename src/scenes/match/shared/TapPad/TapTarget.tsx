@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+
+import {useServices} from 'context/services';
+import type {PadButtonProps} from 'services/views';
+
+import {useGuidedControl} from './guide';
+import {useStyles} from './styles';
+
+export interface TapTargetProps extends PadButtonProps {
+  /** Identifies the control to a `TapGuide`. */
+  controlId: string;
+}
+
+/** The part of a pad that takes taps. */
+export function TapTarget({
+  controlId,
+  onPress,
+  style,
+  ...buttonProps
+}: TapTargetProps): ReactElement {
+  const styles = useStyles();
+  const {PadButton} = useServices();
+  const {runGuided} = useGuidedControl(controlId);
+  return (
+    <PadButton
+      {...buttonProps}
+      onPress={() => runGuided(onPress)}
+      style={[styles.target, style]}
+    />
+  );
+}
