@@ -5,6 +5,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import {Base64} from 'js-base64';
 
 import type {CachedFile, FileCache} from 'services/files';
 
@@ -33,5 +34,8 @@ export async function createCachedFile(
 
 export const fileCache: FileCache = {
   writeTextFile: file =>
-    createCachedFile(file, path => writeFile(path, file.text, 'utf8')),
+    createCachedFile(file, path =>
+      // The 'utf8' option converts byte by byte in JavaScript, which blocks the screen for seconds on a backup.
+      writeFile(path, Base64.encode(file.text), 'base64'),
+    ),
 };

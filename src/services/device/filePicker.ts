@@ -4,6 +4,7 @@ import {
   isErrorWithCode,
   pick,
 } from '@react-native-documents/picker';
+import {Base64} from 'js-base64';
 
 import type {FilePicker} from 'services/files';
 
@@ -28,7 +29,8 @@ export const filePicker: FilePicker = {
       return {
         fileName: name ?? path.slice(path.lastIndexOf('/') + 1),
         byteCount: size ?? (await measureByteCount(path)),
-        readText: () => readFile(path, 'utf8'),
+        // Many times faster than the 'utf8' option, which converts byte by byte in JavaScript.
+        readText: async () => Base64.decode(await readFile(path, 'base64')),
       };
     } catch (error) {
       if (

@@ -47,6 +47,15 @@ test('reads an iOS file whose URI is percent-encoded', async () => {
   expect(await file.readText()).toBe('7,Muñoz');
 });
 
+test('replaces a byte that is not UTF-8', async () => {
+  deviceFiles.set(CONTENT_URI, Buffer.from('7,Muñoz', 'latin1'));
+  selectDocument();
+
+  const file = await filePicker.pickFile();
+
+  expect(await file.readText()).toBe('7,Mu\uFFFDoz');
+});
+
 test('measures a file of unreported size and keeps no copy', async () => {
   deviceFiles.set(CONTENT_URI, Buffer.alloc(1234));
   selectDocument({size: null});
