@@ -46,10 +46,11 @@ test('acceptance: a rally recorded at 42 s starts at 42 s in the video export', 
   page,
 }) => {
   await openLiveMatch(page);
+  // The fake clock cannot clear an interval that was started before it was installed.
+  await page.clock.setFixedTime('2026-09-01T18:00:00');
   await chooseFromMore(page, 'Match settings');
   await page.getByRole('switch', {name: /video/i}).click();
   await pressButtons(page, 'Save');
-  await page.clock.setFixedTime('2026-09-01T18:00:00');
   await pressButtons(page, 'Start video clock');
   await page.clock.setFixedTime('2026-09-01T18:00:42');
   await expect(page.getByTestId('video-clock')).toHaveText('0:42');
