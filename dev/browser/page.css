@@ -39,11 +39,11 @@ body,
 }
 
 [data-pad-button] {
-  touch-action: none;
+  touch-action: manipulation;
   user-select: none;
   -webkit-tap-highlight-color: transparent;
 }
 
-[data-pad-button]:active:not([aria-disabled='true']) {
+[data-pad-button='pressed']:not([aria-disabled='true']) {
   opacity: 0.6;
 }

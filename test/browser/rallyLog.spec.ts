@@ -211,3 +211,32 @@ for (const viewportName of ['smallPhone', 'phoneLandscape']) {
     }
   });
 }
+
+test.describe('on a small touch screen', () => {
+  test.use({hasTouch: true, viewport: {width: 360, height: 640}});
+
+  test('the editor scrolls from a finger that starts on a pad', async ({
+    page,
+  }) => {
+    await recordAndOpenLog(page, '5 opp 3 5 12 kill');
+    await getRallyRow(page, 1).click();
+    const pad = getButton(page, 'Blocked');
+    await page.getByText('Add touches').waitFor();
+    await pad.scrollIntoViewIfNeeded();
+    const {x, y} = await pad.boundingBox();
+    const devTools = await page.context().newCDPSession(page);
+    for (const [type, distance] of [
+      ['touchStart', 0],
+      ['touchMove', 40],
+      ['touchMove', 80],
+    ]) {
+      await devTools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [{x: x + 20, y: y + 20 + distance}],
+      });
+    }
+    await expect
+      .poll(async () => (await pad.boundingBox()).y)
+      .toBeGreaterThan(y);
+  });
+});

@@ -79,6 +79,24 @@ test('a pad responds to the keyboard', async ({page}) => {
 test.describe('on a touch screen', () => {
   test.use({hasTouch: true});
 
+  test('two fingers on one pad record one touch', async ({page}) => {
+    const {x, y} = await getCenter(getPlayerButton(page, 5));
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [
+        {x: x - 10, y, id: 0},
+        {x: x + 10, y, id: 1},
+      ],
+    });
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+    await tapRallies(page, 'opp');
+    await expectTrail(page, ['5 serve', 'Opp attack']);
+  });
+
   test('two fingers down at once record both blockers', async ({page}) => {
     await tapRallies(page, '5 opp');
     const first = {...(await getCenter(getPlayerButton(page, 9))), id: 0};
