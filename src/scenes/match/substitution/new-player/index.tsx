@@ -36,7 +36,10 @@ export function NewPlayerDialog({
           nameInputProps={
             inactivePlayer
               ? {placeholder: inactivePlayer.name, readOnly: true}
-              : {}
+              : {
+                  enterKeyHint: 'done',
+                  onSubmitEditing: isSaving ? undefined : onSubmit,
+                }
           }
         />
       </FormProvider>
