@@ -6,6 +6,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import {launchLive, pressByRole} from '../support/launchLive';
+import {pressButtons} from '../support/matchForms';
 import {
   playEvents,
   playToScore,
@@ -14,6 +15,7 @@ import {
   TEST_SETUP,
 } from '../support/matches';
 import {playSets} from '../support/playSets';
+import {waitUntilTappable} from '../support/pointerEvents';
 
 function pressPads(...labels) {
   labels.forEach(label => fireEvent.press(screen.getByLabelText(label)));
@@ -61,27 +63,35 @@ test('the outcomes are visibly disabled straight after a rally', async () => {
   expect(screen.getByLabelText('Kill')).toBeDisabled();
 });
 
-test('the outcomes are disabled straight after a dialog closes', async () => {
+test('a bounce after a dialog closes scores nothing', async () => {
   await launchLive();
-  pressByRole('button', 'More', 'Close');
-  expect(screen.getByLabelText('Opponent Point')).toBeDisabled();
+  await pressButtons('More');
+  fireEvent.press(await waitUntilTappable(screen.getByText('Close')));
+  pressPads('Opponent Point');
+  expect(getScore()).toEqual([0, 0]);
+});
+
+test('a bounce after a dialog opens chooses nothing in it', async () => {
+  await launchLive();
+  pressByRole('button', 'More', 'Point us');
+  expect(screen.getByText('Point us')).toBeOnTheScreen();
 });
 
 test('a point without a rally closes the rating of the rally before it', async () => {
   await launchLive(playEvents(startTestMatch(), '5 opp opp-point'));
-  pressByRole('button', 'More', 'Point us');
+  await pressButtons('More', 'Point us');
   expect(screen.getByLabelText('Pass rating 0')).toBeDisabled();
 });
 
 test('a stray tap is removed from the last rally', async () => {
   await launchLive(playEvents(startTestMatch(), '5 opp 3 5 12 12 kill'));
-  pressByRole('button', '12 block', 'Remove touch');
+  await pressButtons('12 block', 'Remove touch');
   expect(screen.getByText('Kill by 12 Ortiz, assist 5 Lund')).toBeOnTheScreen();
 });
 
 test('removing the only tap of an open rally removes the rally', async () => {
   const {loadEvents} = await launchLive(playEvents(startTestMatch(), '5'));
-  pressByRole('button', '5 serve', 'Remove touch');
+  await pressButtons('5 serve', 'Remove touch');
   await waitFor(async () => expect(await loadEvents()).toEqual([]));
 });
 

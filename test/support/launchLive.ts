@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {pressButtons} from './matchForms';
 import {startTestMatch, TEST_PLAYERS} from './matches';
 import {createSeededRuntime} from './memoryRepository';
 import {renderApp} from './renderApp';
@@ -28,6 +29,6 @@ export async function launchLive(
 
 /** Presses `buttonNames` on Live and waits for the scene that shows `expectedText`. */
 export async function openSceneFromLive(buttonNames, expectedText) {
-  pressByRole('button', ...buttonNames);
+  await pressButtons(...buttonNames);
   await screen.findByText(expectedText);
 }

@@ -27,7 +27,8 @@ const DIALOGS = {
 };
 
 function LiveMatch(openMatch: OpenMatch): ReactElement {
-  const {board, dialog, ...dialogProps} = useLiveViewModel(openMatch);
+  const {board, dialog, ignoresTaps, ...dialogProps} =
+    useLiveViewModel(openMatch);
   const renderDialog = (): ReactElement | null => {
     if (dialog?.name === 'touch') {
       return (
@@ -42,7 +43,7 @@ function LiveMatch(openMatch: OpenMatch): ReactElement {
   };
   return (
     <BoardContext value={board}>
-      <Page dialog={renderDialog()}>
+      <Page dialog={renderDialog()} ignoresTaps={ignoresTaps}>
         <LiveBoard header={<ScoreboardHeader />} />
       </Page>
     </BoardContext>

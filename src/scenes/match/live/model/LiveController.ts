@@ -11,8 +11,8 @@ import type {Haptics} from 'services/system';
 
 import {buildLiveView, type LiveView} from './liveView';
 
-/** Outcomes are disabled this long after a rally, so that a bouncing finger scores once. */
-const OUTCOME_LOCK_MS = 250;
+/** A second tap within this time is taken for a bouncing finger. */
+export const BOUNCE_INTERVAL_MS = 250;
 
 /** Turns taps into recorder actions, and the recorder's state into a `LiveView`. */
 export class LiveController extends Store<LiveView> {
@@ -71,12 +71,11 @@ export class LiveController extends Store<LiveView> {
     );
   };
 
-  /** Also for a dialog that closes: a bounce on its button would land on the outcome below. */
-  lockOutcomes(): void {
+  private lockOutcomes(): void {
     clearTimeout(this.outcomeLockTimer);
     this.outcomeLockTimer = setTimeout(
       () => this.unlockOutcomes(),
-      OUTCOME_LOCK_MS,
+      BOUNCE_INTERVAL_MS,
     );
     this.setState({...this.getState(), areOutcomesLocked: true});
   }
