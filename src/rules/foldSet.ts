@@ -4,11 +4,11 @@ import type {Rally} from 'types/rally';
 import type {SetLog} from 'types/set';
 import type {LogEntry, SetSnapshot, SetState} from 'types/state';
 
-import {copySnapshot} from './copySnapshot';
 import {applyLiberoChange} from './libero';
 import {awardPoint, findSetWinner, getSetScoring} from './scoring';
 import {alignWithRally, applyTappedServe} from './serving';
 import {applySideChange, findSideChangeScore} from './sides';
+import {copySnapshot, updateSnapshot} from './snapshot';
 import {applySubstitution} from './substitutions';
 import {applyTimeout} from './timeouts';
 
@@ -73,14 +73,18 @@ function applyEvent(
         ? applyLiberoChange(snapshot, event, rules)
         : snapshot;
     case 'rotationFix':
-      return {
-        ...snapshot,
+      return updateSnapshot(snapshot, {
         rotation: event.rotation,
         servingTeam: event.servingTeam,
-      };
+      });
     case 'scoreAdjustment': {
       const {usScore, themScore, rotation, servingTeam} = event;
-      return {...snapshot, usScore, themScore, rotation, servingTeam};
+      return updateSnapshot(snapshot, {
+        usScore,
+        themScore,
+        rotation,
+        servingTeam,
+      });
     }
     case 'setEnd':
       return snapshot;

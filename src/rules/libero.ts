@@ -10,6 +10,7 @@ import {
   isFrontRowZone,
   SERVING_ZONE,
 } from './rotation';
+import {updateSnapshot} from './snapshot';
 
 /** True when a libero may serve from the slot that is now in zone 1. */
 export function mayLiberoServe(
@@ -134,7 +135,10 @@ export function applyLiberoChange(
   rules: MatchRules,
 ): SetSnapshot {
   const {liberoId, liberoForIds, replacedId} = change;
-  const changed = {...snapshot, activeLiberoId: liberoId, liberoForIds};
+  const changed = updateSnapshot(snapshot, {
+    activeLiberoId: liberoId,
+    liberoForIds,
+  });
   if (
     replacedId !== null &&
     isDueToServe(snapshot, replacedId) &&
@@ -145,10 +149,9 @@ export function applyLiberoChange(
   const keepsServingSlot = liberoForIds.some(
     id => snapshot.lineup.indexOf(id) === snapshot.liberoServingSlot,
   );
-  return {
-    ...changed,
+  return updateSnapshot(changed, {
     liberoHoldsServe: snapshot.liberoHoldsServe && keepsServingSlot,
-  };
+  });
 }
 
 /** A libero's serve fixes the serving slot and shows who is replaced. */
@@ -161,8 +164,7 @@ export function applyLiberoServe(
     snapshot.rotation,
     SERVING_ZONE,
   );
-  return {
-    ...snapshot,
+  return updateSnapshot(snapshot, {
     activeLiberoId: liberoId,
     liberoForIds: [
       replacedId,
@@ -170,5 +172,5 @@ export function applyLiberoServe(
     ],
     liberoServingSlot: getSlotInZone(snapshot.rotation, SERVING_ZONE),
     liberoHoldsServe: true,
-  };
+  });
 }

@@ -2,8 +2,8 @@ import type {Match, MatchResult, SetScoring, TeamCounts} from 'types/match';
 import type {Team} from 'types/rally';
 import type {SetSnapshot} from 'types/state';
 
-import {copySnapshot} from './copySnapshot';
 import {getNextRotation} from './rotation';
+import {copySnapshot} from './snapshot';
 
 export const MAX_SCORE = 199;
 const WINNING_MARGIN = 2;

@@ -12,6 +12,7 @@ import type {SetSnapshot} from 'types/state';
 import {listAvailableLiberoIds} from './availablePlayers';
 import {applyLiberoServe, getServerId, mayLiberoServe} from './libero';
 import {getPlayerInZone, getSlotInZone, SERVING_ZONE} from './rotation';
+import {updateSnapshot} from './snapshot';
 
 /** The players on whom the rally's first tap is our serve. */
 export function listEligibleServerIds(
@@ -99,7 +100,9 @@ export function applyTappedServe(
     const isLiberoSlot =
       snapshot.liberoServingSlot ===
       getSlotInZone(snapshot.rotation, SERVING_ZONE);
-    return isLiberoSlot ? {...snapshot, liberoHoldsServe: false} : snapshot;
+    return isLiberoSlot
+      ? updateSnapshot(snapshot, {liberoHoldsServe: false})
+      : snapshot;
   }
   return set.liberoIds.includes(serverId)
     ? applyLiberoServe(snapshot, serverId)
@@ -113,5 +116,7 @@ export function alignWithRally(
 ): SetSnapshot {
   const isAligned =
     snapshot.servingTeam === servingTeam && snapshot.rotation === rotation;
-  return isAligned ? snapshot : {...snapshot, servingTeam, rotation};
+  return isAligned
+    ? snapshot
+    : updateSnapshot(snapshot, {servingTeam, rotation});
 }

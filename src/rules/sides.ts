@@ -3,6 +3,7 @@ import type {SetLog, Side} from 'types/set';
 import type {SetSnapshot} from 'types/state';
 
 import {isDecidingSet} from './scoring';
+import {updateSnapshot} from './snapshot';
 
 export function getOtherSide(side: Side): Side {
   return side === 'left' ? 'right' : 'left';
@@ -31,5 +32,7 @@ export function applySideChange(
   const isChanged =
     Math.max(snapshot.usScore, snapshot.themScore) >= sideChangeScore;
   const ourSide = isChanged ? getOtherSide(set.ourSide) : set.ourSide;
-  return ourSide === snapshot.ourSide ? snapshot : {...snapshot, ourSide};
+  return ourSide === snapshot.ourSide
+    ? snapshot
+    : updateSnapshot(snapshot, {ourSide});
 }

@@ -5,6 +5,7 @@ import type {SetSnapshot, SetState} from 'types/state';
 
 import {inheritLiberoForIds} from './libero';
 import {getSlotInZone, SERVING_ZONE} from './rotation';
+import {updateSnapshot} from './snapshot';
 
 export type SubstitutionPair = Pick<Substitution, 'outId' | 'inId'>;
 export type SubstitutionRequest = Pick<
@@ -141,8 +142,7 @@ export function applySubstitution(
     slot === snapshot.liberoServingSlot &&
     slot === getSlotInZone(snapshot.rotation, SERVING_ZONE) &&
     snapshot.servingTeam === 'us';
-  return {
-    ...snapshot,
+  return updateSnapshot(snapshot, {
     lineup: snapshot.lineup.map(playerId =>
       playerId === outId ? inId : playerId,
     ),
@@ -152,5 +152,5 @@ export function applySubstitution(
     // A libero who comes on for an injured player continues as a regular player.
     activeLiberoId:
       snapshot.activeLiberoId === inId ? null : snapshot.activeLiberoId,
-  };
+  });
 }

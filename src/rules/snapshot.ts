@@ -18,3 +18,11 @@ export function copySnapshot(snapshot: SetSnapshot): SetSnapshot {
     rallySeq: snapshot.rallySeq,
   };
 }
+
+/** Use this instead of a spread, which gives its copy a different hidden class and so slows every reader of snapshots. */
+export function updateSnapshot(
+  snapshot: SetSnapshot,
+  changes: Partial<SetSnapshot>,
+): SetSnapshot {
+  return Object.assign(copySnapshot(snapshot), changes);
+}
