@@ -17,20 +17,24 @@ export function getSpot({
   return x === null || y === null ? null : {x, y};
 }
 
-export function isOutOfBounds({x, y}: Spot): boolean {
-  return x < 0 || x > 1 || y < 0 || y > 1;
-}
-
-function getGridIndex(coordinate: number): 0 | 1 | 2 {
+/** Null for a coordinate outside 0–1. */
+function findGridIndex(coordinate: number): 0 | 1 | 2 | null {
   if (coordinate < 1 / 3) {
-    return 0;
+    return coordinate < 0 ? null : 0;
   }
-  return coordinate < 2 / 3 ? 1 : 2;
+  if (coordinate < 2 / 3) {
+    return 1;
+  }
+  return coordinate > 1 ? null : 2;
 }
 
 /** Null for a ball that is out of bounds. */
-export function findZone(spot: Spot): number | null {
-  return isOutOfBounds(spot)
-    ? null
-    : ZONE_GRID[getGridIndex(spot.y)][getGridIndex(spot.x)];
+export function findZone({x, y}: Spot): number | null {
+  const row = findGridIndex(y);
+  const column = findGridIndex(x);
+  return row === null || column === null ? null : ZONE_GRID[row][column];
+}
+
+export function isOutOfBounds(spot: Spot): boolean {
+  return findZone(spot) === null;
 }
