@@ -1,6 +1,6 @@
 import type {PlayersById} from 'types/player';
 import {translate} from 'i18n';
-import type {AnalyzedRally} from 'stats/countRally';
+import type {AnalyzedRally} from 'stats/analyzeMatch';
 
 import {formatElapsedTime} from './dates';
 import {joinDetails} from './details';

@@ -1,5 +1,5 @@
 import type {Match} from 'types/match';
-import type {AnalyzedRally} from 'stats/countRally';
+import type {AnalyzedRally} from 'stats/analyzeMatch';
 import {findMetricRallies, type Metric} from 'stats/metrics';
 
 import type {Runtime} from './runtime';

@@ -4,7 +4,8 @@ import type {SetLog, SetSetup} from 'types/set';
 import type {RallyEntry, SetState} from 'types/state';
 
 import {foldSet} from './foldSet';
-import {analyzeRallyEntry, getRallyContext} from './rally/analyzeRally';
+import {analyzeRallyEntry} from './rally/analyzeRally';
+import {getRallyContext} from './rally/context';
 import {annotateTouch} from './rally/annotations';
 import {isRallyEntry} from './selectors';
 import {alignWithRally, isServeTapped} from './serving';

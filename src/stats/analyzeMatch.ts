@@ -1,13 +1,20 @@
+import type {RallyAnalysis} from 'types/analysis';
 import type {SetEvent} from 'types/events';
 import type {MatchRules} from 'types/match';
-import type {MatchState, SetState} from 'types/state';
+import type {SetLog} from 'types/set';
+import type {MatchState, RallyEntry, SetState} from 'types/state';
 import {isScoringOutcome} from 'rules/outcomes';
-import {createRallyAnalyzer} from 'rules/rally/analyzeRally';
+import {analyzeRallyEntries} from 'rules/rally/analyzeRally';
 import {isRallyEntry} from 'rules/selectors';
 
-import type {AnalyzedRally} from './countRally';
 import {countSets, type CountableSet} from './countSets';
 import type {Totals} from './totals';
+
+export interface AnalyzedRally {
+  set: SetLog;
+  entry: RallyEntry;
+  analysis: RallyAnalysis;
+}
 
 /** A season report reads only each match's totals, so a set's `rallies` and `totals` are computed on first use. */
 export interface AnalyzedSet extends CountableSet {
@@ -36,10 +43,12 @@ function isSetPlayed({log, status}: SetState, isMatchFinal: boolean): boolean {
 }
 
 function analyzeRallies(set: SetState, rules: MatchRules): AnalyzedRally[] {
-  const analyzeEntry = createRallyAnalyzer(set.log, rules);
-  return set.entries
-    .filter(isRallyEntry)
-    .map(entry => ({set: set.log, entry, analysis: analyzeEntry(entry)}));
+  const entries = set.entries.filter(isRallyEntry);
+  const analyses = analyzeRallyEntries(entries, set.log, rules);
+  return entries.flatMap((entry, index) => {
+    const analysis = analyses[index];
+    return analysis ? [{set: set.log, entry, analysis}] : [];
+  });
 }
 
 export function analyzeSet(

@@ -1,5 +1,4 @@
-import type {AnalyzedSet} from './analyzeMatch';
-import type {AnalyzedRally} from './countRally';
+import type {AnalyzedRally, AnalyzedSet} from './analyzeMatch';
 
 /** A rally recorded with a single tap has no duration of its own. */
 const MIN_CLIP_MS = 4000;

@@ -1,12 +1,12 @@
 import type {MatchRules} from 'types/match';
 import {TEAMS, type Team} from 'types/rally';
-import type {LogEntry, SetSnapshot, SetState} from 'types/state';
+import type {LogEntry, RallyEntry, SetSnapshot, SetState} from 'types/state';
 import {findReplacedPlayerId} from 'rules/libero';
-import {createRallyAnalyzer} from 'rules/rally/analyzeRally';
+import {analyzeRallyEntries} from 'rules/rally/analyzeRally';
 import {getTeamScore} from 'rules/scoring';
 import {isRallyEntry} from 'rules/selectors';
 
-import {countRally} from './countRally';
+import {countRallies} from './countRallies';
 import {createPlayerCounts} from './playerCounts';
 import {createTotals, type Totals} from './totals';
 
@@ -82,14 +82,15 @@ export function countSets(
 ): Totals {
   const totals = createTotals();
   for (const {state, isPlayed} of sets) {
-    const analyzeEntry = createRallyAnalyzer(state.log, rules);
+    const rallyEntries: RallyEntry[] = [];
     state.entries.forEach(entry => {
       if (isRallyEntry(entry)) {
-        countRally(totals, entry.event, analyzeEntry(entry));
+        rallyEntries.push(entry);
       } else {
         countPointsWithoutRally(totals, entry);
       }
     });
+    countRallies(totals, analyzeRallyEntries(rallyEntries, state.log, rules));
     if (isPlayed) {
       countSetPlayed(totals, state);
     }

@@ -1,7 +1,7 @@
 import type {PassRating, Team} from 'types/rally';
 
-import type {AnalyzedSet} from './analyzeMatch';
-import {countRally, type AnalyzedRally} from './countRally';
+import type {AnalyzedRally, AnalyzedSet} from './analyzeMatch';
+import {countRallies} from './countRallies';
 import {countObservations, type Statistic} from './measures';
 import {PLAYER_STATISTICS, type PlayerStatisticId} from './playerStatistics';
 import {
@@ -88,7 +88,7 @@ function contributesToMetric(rally: AnalyzedRally, metric: Metric): boolean {
     return metric.eventIds.includes(rally.entry.event.id);
   }
   const totals = createTotals();
-  countRally(totals, rally.entry.event, rally.analysis);
+  countRallies(totals, [rally.analysis]);
   return hasObservations(totals, metric);
 }
 

@@ -1,4 +1,4 @@
-import type {PassRating, Team, TouchKind} from './rally';
+import type {Rally, Team, Touch, TouchKind} from './rally';
 
 /**
  * 'blocked' is an attack blocked for a point. 'dead' is a touch on a ball that
@@ -13,6 +13,8 @@ export interface ClassifiedTouch {
   playerId: string;
   kind: TouchKind;
   result: TouchResult;
+  /** Holds the rating, spot, opponent number and time. An implied touch has a blank one with the previous touch's time. */
+  tap: Touch;
   /** Index into `Rally.touches`; null for an implied touch. */
   touchIndex: number | null;
   /** A pass of a serve, as opposed to a free ball or a covered block. */
@@ -20,11 +22,6 @@ export interface ClassifiedTouch {
   /** Every attack, and any other ball sent over that ended the rally. */
   isAttackAttempt: boolean;
   isAssist: boolean;
-  rating: PassRating | null;
-  x: number | null;
-  y: number | null;
-  opponentNumber: number | null;
-  offsetMs: number;
 }
 
 /** How the winner got the point: the first three by its own play, the errors by the loser's. */
@@ -41,8 +38,8 @@ export const RALLY_CAUSES = [
 export type RallyCause = (typeof RALLY_CAUSES)[number];
 
 export interface RallyAnalysis {
-  /** The first touch is always the serve. */
-  touches: ClassifiedTouch[];
+  rally: Rally;
+  touches: [serve: ClassifiedTouch, ...ClassifiedTouch[]];
   /** Null for an open or void rally. */
   cause: RallyCause | null;
   context: RallyContext;

@@ -5,7 +5,7 @@ import {LogRow} from 'components/LogRow';
 import {ScoreTile} from 'components/LogRow/ScoreTile';
 import {describeRally} from 'formatting/rallies';
 import {formatRallyFacts, formatTouchTrail} from 'formatting/rallyDetails';
-import type {AnalyzedRally} from 'stats/countRally';
+import type {AnalyzedRally} from 'stats/analyzeMatch';
 
 interface RallyRowProps {
   rally: AnalyzedRally;

@@ -7,9 +7,8 @@ import type {exportFiles} from 'i18n/en/exportFiles';
 import {indexPlayersById} from 'rules/playersById';
 import {acceptsSpot} from 'rules/rally/annotations';
 import {findZone, getSpot} from 'rules/zones';
-import type {AnalyzedMatch} from 'stats/analyzeMatch';
-import type {AnalyzedRally} from 'stats/countRally';
-import {getPassRating, getServeRating} from 'stats/countTouches';
+import type {AnalyzedMatch, AnalyzedRally} from 'stats/analyzeMatch';
+import {getPassRating, getServeRating} from 'stats/touchRatings';
 import type {Report} from 'stats/report';
 
 import {formatCsvHeader, formatCsvRows, type CsvRow} from './csv';
@@ -40,7 +39,7 @@ const COLUMNS: Column[] = [
   ['rotation', ({rally}) => rally.entry.event.rotation],
   ['touch', ({touchNumber}) => touchNumber],
   ['team', ({touch}) => touch.team],
-  ['number', ({touch, player}) => player?.jersey ?? touch.opponentNumber],
+  ['number', ({touch, player}) => player?.jersey ?? touch.tap.opponentNumber],
   ['player', ({player}) => player?.name ?? null],
   ['kind', ({touch}) => touch.kind],
   ['result', ({touch}) => touch.result],
@@ -87,7 +86,7 @@ function formatMatchRows(
           touch,
           touchNumber: index + 1,
           player: playersById.get(touch.playerId),
-          spot: acceptsSpot(touch) ? getSpot(touch) : null,
+          spot: acceptsSpot(touch) ? getSpot(touch.tap) : null,
         };
         return VALUE_GETTERS.map(getValue => getValue(record));
       }),

@@ -65,7 +65,7 @@ function getGrade(
   const {kind, result, isReception} = touch;
   if (result === 'inPlay' && (kind === 'serve' || isReception)) {
     const passRating =
-      touches.find(({team}) => team === 'us')?.rating ?? FILLER_PASS_RATING;
+      touches.find(({team}) => team === 'us')?.tap.rating ?? FILLER_PASS_RATING;
     return (isReception ? RECEPTION_GRADES : SERVE_GRADES_BY_PASS)[passRating];
   }
   if (kind === 'block' && result === 'error') {
@@ -78,8 +78,8 @@ function buildTouchCode(
   touch: ClassifiedTouch,
   touches: readonly ClassifiedTouch[],
 ): TouchCode {
-  const {team, playerId, kind, result, isReception, offsetMs} = touch;
-  const spot = acceptsSpot(touch) ? getSpot(touch) : null;
+  const {team, playerId, kind, result, isReception, tap} = touch;
+  const spot = acceptsSpot(touch) ? getSpot(tap) : null;
   const endZone = (spot && findZone(spot)) ?? '~';
   const blockerCount =
     result === 'blocked'
@@ -91,7 +91,7 @@ function buildTouchCode(
     playerId,
     code: code.replace(/~+$/, ''),
     endCoordinate: spot && formatCoordinate(spot),
-    offsetMs,
+    offsetMs: tap.offsetMs,
   };
 }
 
@@ -133,7 +133,7 @@ export function listTouchCodes(
     ),
   );
   const codes = touches.map(touch => buildTouchCode(touch, touches));
-  const offsetMs = touches.at(-1)?.offsetMs ?? 0;
+  const offsetMs = touches.at(-1)?.tap.offsetMs ?? 0;
   if (!touches.some(({result}) => result === 'point')) {
     codes.push({
       team: winner,

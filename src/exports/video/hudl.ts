@@ -14,7 +14,7 @@ import {isAssistingBlock, splitIntoSkills} from 'exports/shared/skills';
 import {buildXml} from 'exports/shared/xml';
 import {getTeamScore} from 'rules/scoring';
 import type {AnalyzedSet} from 'stats/analyzeMatch';
-import {getPassRating} from 'stats/countTouches';
+import {getPassRating} from 'stats/touchRatings';
 import type {Report} from 'stats/report';
 import {convertSecondsToMs, listClips} from 'stats/clips';
 
@@ -97,7 +97,7 @@ function listPlayMoments(play: Play, {playersById}: MatchSource): Moment[] {
     .flatMap(splitAssist)
     .filter(hasMoment);
   const touchMoments = touches.map(touch => ({
-    timeMs: startMs + touch.offsetMs,
+    timeMs: startMs + touch.tap.offsetMs,
     tags: {
       type:
         touch.kind === 'pass' && !touch.isReception ? 'freeBall' : touch.kind,

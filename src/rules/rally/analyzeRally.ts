@@ -2,53 +2,27 @@ import type {RallyAnalysis, RallyContext} from 'types/analysis';
 import type {MatchRules} from 'types/match';
 import type {Rally} from 'types/rally';
 import type {SetLog} from 'types/set';
-import type {RallyEntry} from 'types/state';
-import {listAvailableLiberoIds} from 'rules/availablePlayers';
-import {getServerId} from 'rules/libero';
-import {isScoringOutcome} from 'rules/outcomes';
-import {findSetterZone, FRONT_ROW_ZONES, getPlayerInZone} from 'rules/rotation';
-import {alignWithRally, listEligibleServerIds} from 'rules/serving';
 
+import {classifyServe} from './classifyServe';
 import {classifyTouches} from './classifyTouches';
+import {getRallyContext, hasSameContext, type RallyStart} from './context';
 import {resolveOutcome} from './resolveOutcome';
 
-type RallyStart = Pick<RallyEntry, 'event' | 'before'>;
-
-export function getRallyContext(
-  {event, before}: RallyStart,
-  set: SetLog,
-  rules: MatchRules,
-): RallyContext {
-  const snapshot = alignWithRally(before, event);
+function createAnalysis(rally: Rally, context: RallyContext): RallyAnalysis {
   return {
-    frontRowIds: FRONT_ROW_ZONES.map(zone =>
-      getPlayerInZone(snapshot.lineup, snapshot.rotation, zone),
-    ),
-    setterIds: set.setterIds,
-    setterZone: findSetterZone(
-      snapshot.lineup,
-      snapshot.rotation,
-      set.setterIds,
-    ),
-    liberoIds: listAvailableLiberoIds(snapshot, set),
-    impliedServerId: getServerId(snapshot),
-    eligibleServerIds: listEligibleServerIds(snapshot, event, set, rules),
+    rally,
+    context,
+    touches: [classifyServe(rally, context)],
+    cause: null,
   };
 }
 
-/** True when two rallies of a set agree in everything that `getRallyContext` reads. */
-function hasSameContext(
-  {event, before}: RallyStart,
-  {event: otherEvent, before: otherBefore}: RallyStart,
-): boolean {
-  return (
-    event.rotation === otherEvent.rotation &&
-    event.endingOnly === otherEvent.endingOnly &&
-    before.lineup === otherBefore.lineup &&
-    before.activeLiberoId === otherBefore.activeLiberoId &&
-    before.liberoServingSlot === otherBefore.liberoServingSlot &&
-    before.liberoHoldsServe === otherBefore.liberoHoldsServe
-  );
+/** A loop for each step: an interpreter runs short loops faster than one loop over every step. */
+function completeAnalyses(analyses: RallyAnalysis[]): void {
+  analyses.forEach(classifyTouches);
+  analyses.forEach(analysis => {
+    analysis.cause = resolveOutcome(analysis);
+  });
 }
 
 /** The one reading of a rally that screens, statistics and exports share. */
@@ -56,15 +30,9 @@ export function analyzeRally(
   rally: Rally,
   context: RallyContext,
 ): RallyAnalysis {
-  const {outcome} = rally;
-  const touches = classifyTouches(rally, context);
-  return {
-    touches,
-    cause: isScoringOutcome(outcome)
-      ? resolveOutcome(touches, outcome, rally)
-      : null,
-    context,
-  };
+  const analysis = createAnalysis(rally, context);
+  completeAnalyses([analysis]);
+  return analysis;
 }
 
 export function analyzeRallyEntry(
@@ -76,15 +44,18 @@ export function analyzeRallyEntry(
 }
 
 /** `analyzeRallyEntry` for many rallies of one set. Consecutive rallies share a context until the court changes. */
-export function createRallyAnalyzer(
+export function analyzeRallyEntries(
+  entries: readonly RallyStart[],
   set: SetLog,
   rules: MatchRules,
-): (entry: RallyStart) => RallyAnalysis {
+): RallyAnalysis[] {
   let latest: {entry: RallyStart; context: RallyContext} | undefined;
-  return entry => {
+  const analyses = entries.map(entry => {
     if (latest === undefined || !hasSameContext(latest.entry, entry)) {
       latest = {entry, context: getRallyContext(entry, set, rules)};
     }
-    return analyzeRally(entry.event, latest.context);
-  };
+    return createAnalysis(entry.event, latest.context);
+  });
+  completeAnalyses(analyses);
+  return analyses;
 }

@@ -1,5 +1,6 @@
 import type {RallyContext} from 'types/analysis';
 import {
+  OPPONENT_ID,
   UNKNOWN_PLAYER_ID,
   type Rally,
   type Touch,
@@ -17,7 +18,7 @@ function mayBlock(
   context: RallyContext,
 ): boolean {
   if (override !== null) {
-    return override === 'block';
+    return override === 'block' && playerId !== OPPONENT_ID;
   }
   return (
     context.frontRowIds.includes(playerId) ||
@@ -44,16 +45,19 @@ function countPossibleBlockers(
   return blockerIds.length;
 }
 
-/** True when the taps from ours at `touchIndex` to the last are the block that won the rally. */
-export function isWinningBlock(
+/** Index of the first tap of the block that won the rally. Without one it is past the last tap. */
+export function findWinningBlockIndex(
   rally: Rally,
-  touchIndex: number,
   context: RallyContext,
-): boolean {
+): number {
+  const {touches: taps, outcome} = rally;
+  if (outcome !== 'block') {
+    return taps.length;
+  }
+  const lastTaps = taps.slice(-MAX_BLOCKERS).reverse();
   return (
-    rally.outcome === 'block' &&
-    countPossibleBlockers(getTapRun(rally, touchIndex), context) ===
-      rally.touches.length - touchIndex
+    taps.length -
+    countPossibleBlockers({taps: lastTaps, ending: outcome}, context)
   );
 }
 
@@ -90,7 +94,10 @@ function countTapsBeforeNetCrossing(
   return endsWithBlocker ? taps.length - 1 : taps.length;
 }
 
-/** How many taps from `firstTap`, at `touchIndex`, are blocks of the opponent's `incomingKind`. */
+/**
+ * How many taps from `firstTap`, at `touchIndex`, are blocks of the opponent's
+ * `incomingKind`. `touchIndex` must be below `findWinningBlockIndex`.
+ */
 export function countLeadingBlocks(
   rally: Rally,
   touchIndex: number,
@@ -98,9 +105,6 @@ export function countLeadingBlocks(
   incomingKind: TouchKind,
   context: RallyContext,
 ): number {
-  if (isWinningBlock(rally, touchIndex, context)) {
-    return rally.touches.length - touchIndex;
-  }
   // Most possessions start with no block, which the first tap alone shows.
   if (
     incomingKind !== 'attack' ||

@@ -1,26 +1,18 @@
-import type {ClassifiedTouch, RallyContext} from 'types/analysis';
-import {
-  IMPLIED_SERVER_ID,
-  OPPONENT_ID,
-  type Rally,
-  type Touch,
-  type TouchKind,
-} from 'types/rally';
-import {isServeTapped} from 'rules/serving';
+import type {
+  ClassifiedTouch,
+  RallyAnalysis,
+  RallyContext,
+} from 'types/analysis';
+import {OPPONENT_ID, type Rally, type Touch, type TouchKind} from 'types/rally';
 
-import {countLeadingBlocks, isWinningBlock} from './blocks';
+import {countLeadingBlocks, findWinningBlockIndex} from './blocks';
 import {deriveEndingKind} from './endingsOnly';
 import {getTapRun, isSecondHitBy} from './tapRun';
-import {
-  appendImpliedTouch,
-  createClassifiedTouch,
-  createImpliedTouch,
-  isSentOver,
-} from './touches';
+import {appendImpliedTouch, createClassifiedTouch, isSentOver} from './touches';
 
 /** A dig or a block answers an opponent attack. */
-function isMarkedAsDefense({override}: Touch): boolean {
-  return override === 'dig' || override === 'block';
+function isDefense(kind: TouchKind): boolean {
+  return kind === 'dig' || kind === 'block';
 }
 
 /** True when our tap at `index` cannot be in the same possession as the hit by `previousPlayerId`. */
@@ -29,13 +21,12 @@ function startsPossession(
   index: number,
   tap: Touch,
   previousPlayerId: string,
-  context: RallyContext,
+  winningBlockIndex: number,
 ): boolean {
   return (
-    isMarkedAsDefense(tap) ||
+    (tap.override !== null && isDefense(tap.override)) ||
     isSecondHitBy(previousPlayerId, tap) ||
-    (isWinningBlock(rally, index, context) &&
-      index === rally.touches.length - 1)
+    (index >= winningBlockIndex && index === rally.touches.length - 1)
   );
 }
 
@@ -44,7 +35,7 @@ function crossesNetNext(
   rally: Rally,
   index: number,
   tap: Touch,
-  context: RallyContext,
+  winningBlockIndex: number,
 ): boolean {
   const nextTap = rally.touches[index + 1];
   if (nextTap === undefined) {
@@ -52,7 +43,7 @@ function crossesNetNext(
   }
   return (
     nextTap.playerId === OPPONENT_ID ||
-    startsPossession(rally, index + 1, nextTap, tap.playerId, context)
+    startsPossession(rally, index + 1, nextTap, tap.playerId, winningBlockIndex)
   );
 }
 
@@ -61,6 +52,7 @@ function deriveFirstHitKind(
   index: number,
   tap: Touch,
   incomingKind: TouchKind,
+  winningBlockIndex: number,
   context: RallyContext,
 ): TouchKind {
   if (incomingKind === 'attack') {
@@ -74,7 +66,8 @@ function deriveFirstHitKind(
   const isSwing =
     incomingKind === 'block'
       ? ending === 'kill'
-      : ending === 'error' || crossesNetNext(rally, index, tap, context);
+      : ending === 'error' ||
+        crossesNetNext(rally, index, tap, winningBlockIndex);
   return taps.length === 1 && isSwing ? 'attack' : 'pass';
 }
 
@@ -106,23 +99,29 @@ function impliesOpponentPossession(
   index: number,
   tap: Touch,
   previous: ClassifiedTouch,
-  context: RallyContext,
+  winningBlockIndex: number,
 ): boolean {
   const {team, kind} = previous;
   if (team === 'us') {
     return (
       kind !== 'block' &&
       (isSentOver(kind) ||
-        startsPossession(rally, index, tap, previous.playerId, context))
+        startsPossession(
+          rally,
+          index,
+          tap,
+          previous.playerId,
+          winningBlockIndex,
+        ))
     );
   }
   if (kind === 'attack') {
     return false;
   }
   // A winning block answers any ball but a serve, even one sent over freely.
-  return isWinningBlock(rally, index, context)
+  return index >= winningBlockIndex
     ? kind === 'serve'
-    : isMarkedAsDefense(tap);
+    : tap.override !== null && isDefense(tap.override);
 }
 
 /** One unmarked tap between our attack and Blocked is a cover, not a second blocked hit. */
@@ -140,36 +139,18 @@ function deriveImpliedKind(
   return isFailedCover ? 'block' : 'attack';
 }
 
-function classifyServe(rally: Rally, context: RallyContext): ClassifiedTouch {
-  const firstTap = rally.touches[0];
-  if (
-    firstTap === undefined ||
-    !isServeTapped(rally, context.eligibleServerIds)
-  ) {
-    return createImpliedTouch(
-      rally.servingTeam === 'us' ? context.impliedServerId : OPPONENT_ID,
-      'serve',
-      undefined,
-    );
-  }
-  const serve = createClassifiedTouch(firstTap, 0, 'serve', undefined);
-  if (serve.playerId === IMPLIED_SERVER_ID) {
-    serve.playerId = context.impliedServerId;
-  }
-  return serve;
-}
-
 /**
- * Derives the kind of every tap from the whole rally, and adds the serve and
- * the opponent possessions that the taps imply. Results are left 'inPlay'.
+ * Appends to `touches` every tap after the serve, with its kind derived from the whole
+ * rally, and the opponent possessions that the taps imply. Results are left 'inPlay'.
  */
-export function classifyTouches(
-  rally: Rally,
-  context: RallyContext,
-): ClassifiedTouch[] {
+export function classifyTouches({
+  rally,
+  context,
+  touches,
+}: RallyAnalysis): void {
   const {touches: taps, outcome, endingOnly} = rally;
-  const serve = classifyServe(rally, context);
-  const touches = [serve];
+  const serve = touches[0];
+  const winningBlockIndex = findWinningBlockIndex(rally, context);
   let previous = serve;
   let incomingKind: TouchKind = 'serve';
   let blocksEndIndex = 0;
@@ -183,7 +164,15 @@ export function classifyTouches(
     } else if (endingOnly) {
       kind = deriveEndingKind(rally, index, context);
     } else {
-      if (impliesOpponentPossession(rally, index, tap, previous, context)) {
+      if (
+        impliesOpponentPossession(
+          rally,
+          index,
+          tap,
+          previous,
+          winningBlockIndex,
+        )
+      ) {
         const impliedKind = deriveImpliedKind(rally, index, previous);
         previous = appendImpliedTouch(touches, OPPONENT_ID, impliedKind);
       }
@@ -191,15 +180,26 @@ export function classifyTouches(
       if (followsOpponent) {
         incomingKind = previous.kind;
         blocksEndIndex =
-          index + countLeadingBlocks(rally, index, tap, incomingKind, context);
+          index >= winningBlockIndex
+            ? taps.length
+            : index +
+              countLeadingBlocks(rally, index, tap, incomingKind, context);
       }
       if (index < blocksEndIndex) {
         kind = 'block';
       } else if (followsOpponent || previous.kind === 'block') {
-        kind = deriveFirstHitKind(rally, index, tap, incomingKind, context);
+        kind = deriveFirstHitKind(
+          rally,
+          index,
+          tap,
+          incomingKind,
+          winningBlockIndex,
+          context,
+        );
       } else {
         kind =
-          previous.kind === 'set' || crossesNetNext(rally, index, tap, context)
+          previous.kind === 'set' ||
+          crossesNetNext(rally, index, tap, winningBlockIndex)
             ? 'attack'
             : 'set';
       }
@@ -218,5 +218,4 @@ export function classifyTouches(
   ) {
     appendImpliedTouch(touches, OPPONENT_ID, 'attack');
   }
-  return touches;
 }

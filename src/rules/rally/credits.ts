@@ -6,16 +6,19 @@ import {appendImpliedTouch, findLastTouchIndex} from './touches';
 
 // Each function writes results into a rally's classified touches and returns the point's cause.
 
-/** Gives the touch at `index` the rally's result; whatever followed it played a dead ball. */
+/** Gives the touch at `decidingIndex` the rally's result; whatever followed it played a dead ball. */
 export function markDecidingTouch(
   touches: ClassifiedTouch[],
-  index: number,
+  decidingIndex: number,
   result: TouchResult,
 ): void {
-  touches.slice(index).forEach((touch, offset) => {
-    touch.result = offset === 0 ? result : 'dead';
-    touch.isAttackAttempt = false;
-  });
+  for (let index = decidingIndex; index < touches.length; index += 1) {
+    const touch = touches[index];
+    if (touch) {
+      touch.result = index === decidingIndex ? result : 'dead';
+      touch.isAttackAttempt = false;
+    }
+  }
 }
 
 function markDecidingAttack(

@@ -1,9 +1,8 @@
-import type {ClassifiedTouch, RallyCause} from 'types/analysis';
+import type {ClassifiedTouch, RallyAnalysis, RallyCause} from 'types/analysis';
 import {
   IMPLIED_SERVER_ID,
   OPPONENT_ID,
   UNKNOWN_PLAYER_ID,
-  type Outcome,
   type Rally,
 } from 'types/rally';
 
@@ -128,7 +127,7 @@ function resolveOpponentPoint(
   const theirIndex = findLastTouchIndex(touches, 'them');
   if (theirIndex === SERVE_INDEX && !endingOnly) {
     // A reception rated above 0 was playable, so the serve was no ace.
-    const wasPlayable = (touches[1]?.rating ?? 0) > 0;
+    const wasPlayable = (touches[1]?.tap.rating ?? 0) > 0;
     return wasPlayable
       ? creditKill(touches, appendUntappedAttack(touches, OPPONENT_ID))
       : creditAce(touches);
@@ -158,17 +157,16 @@ function isUnobserved(rally: Rally, last: ClassifiedTouch): boolean {
   return rally.endingOnly || (last.team === 'us' && !isServerTapped);
 }
 
-/** Writes the outcome's credits into `touches`, appending any touch that it implies. */
-export function resolveOutcome(
-  touches: ClassifiedTouch[],
-  outcome: Outcome,
-  rally: Rally,
-): RallyCause {
-  const last = touches.at(-1);
+/** Writes the outcome's credits into `touches`, appending any touch that it implies. Null for an open or void rally. */
+export function resolveOutcome({
+  rally,
+  touches,
+}: RallyAnalysis): RallyCause | null {
+  const last = touches[touches.length - 1];
   if (last === undefined) {
     throw new RangeError('touches must hold at least the serve');
   }
-  switch (outcome) {
+  switch (rally.outcome) {
     case 'ace':
       return creditAce(touches);
     case 'serveError':
@@ -189,5 +187,8 @@ export function resolveOutcome(
       return isUnobserved(rally, last)
         ? 'unknown'
         : resolveOpponentPoint(touches, last, rally.endingOnly);
+    case 'replay':
+    case null:
+      return null;
   }
 }

@@ -8,7 +8,7 @@ function materializeTouch({
   team,
   playerId,
   kind,
-  offsetMs,
+  tap: {offsetMs},
 }: ClassifiedTouch): Touch {
   // The server stays implied, so a corrected line-up still moves the credit.
   const isOurServe = team === 'us' && kind === 'serve';

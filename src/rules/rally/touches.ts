@@ -28,22 +28,23 @@ export function createClassifiedTouch(
   const team = playerId === OPPONENT_ID ? 'them' : 'us';
   const kind =
     override === null || override === 'serve' ? derivedKind : override;
-  return {
+  const touch: ClassifiedTouch = {
     team,
     playerId,
     kind,
     result: 'inPlay',
+    tap,
     touchIndex,
-    isReception:
-      kind === 'pass' && previous?.kind === 'serve' && previous.team !== team,
-    isAttackAttempt: kind === 'attack',
+    isReception: false,
+    isAttackAttempt: false,
     isAssist: false,
-    rating: tap.rating,
-    x: tap.x,
-    y: tap.y,
-    opponentNumber: tap.opponentNumber,
-    offsetMs: tap.offsetMs,
   };
+  if (kind === 'attack') {
+    touch.isAttackAttempt = true;
+  } else if (kind === 'pass') {
+    touch.isReception = previous?.kind === 'serve' && previous.team !== team;
+  }
+  return touch;
 }
 
 export function createImpliedTouch(
@@ -51,7 +52,7 @@ export function createImpliedTouch(
   kind: TouchKind,
   previous: ClassifiedTouch | undefined,
 ): ClassifiedTouch {
-  const tap = createTouch(playerId, null, previous?.offsetMs);
+  const tap = createTouch(playerId, null, previous?.tap.offsetMs);
   return createClassifiedTouch(tap, null, kind, previous);
 }
 

@@ -4,9 +4,8 @@ import {useForm, type Control} from 'react-hook-form';
 import type {z} from 'zod';
 
 import type {MatchRecorder} from 'operations/MatchRecorder';
-import type {AnalyzedSet} from 'stats/analyzeMatch';
+import type {AnalyzedRally, AnalyzedSet} from 'stats/analyzeMatch';
 import {listTappedRallies} from 'stats/clips';
-import type {AnalyzedRally} from 'stats/countRally';
 import type {Report} from 'stats/report';
 import {videoTimeSchema} from 'validation/videoTime';
 

@@ -11,7 +11,7 @@ import {
   type RepairedMatch,
 } from 'scenes/match/repair/useRepairedMatch';
 import type {SceneNavigation} from 'scenes/routes';
-import type {AnalyzedRally} from 'stats/countRally';
+import type {AnalyzedRally} from 'stats/analyzeMatch';
 
 import type {DialogRequest} from './dialogRequests';
 import {useLogCommands, type LogCommands} from './useLogCommands';

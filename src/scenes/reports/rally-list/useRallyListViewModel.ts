@@ -15,7 +15,7 @@ import {
   type MetricRallyRequest,
 } from 'operations/metricRallies';
 import type {SceneNavigation} from 'scenes/routes';
-import type {AnalyzedRally} from 'stats/countRally';
+import type {AnalyzedRally} from 'stats/analyzeMatch';
 
 interface RallyListViewModel {
   title: string;

@@ -73,7 +73,7 @@ export function TouchDialog({
             value: number,
             label: String(number),
           }))}
-          value={touch.opponentNumber ?? undefined}
+          value={touch.tap.opponentNumber ?? undefined}
           onSelect={tagAndClose}
         />
       )}

@@ -59,7 +59,7 @@ function buildSpotPrompt({rally, analysis}: LatestRally): SpotPrompt | null {
     ? {
         sender: touch.team,
         skill: touch.kind === 'serve' ? 'serve' : 'attack',
-        spot: getSpot(touch),
+        spot: getSpot(touch.tap),
       }
     : null;
 }
@@ -72,7 +72,7 @@ function buildRatingPrompt({
   return touch
     ? {
         passerId: touch.isReception ? touch.playerId : null,
-        rating: touch.rating,
+        rating: touch.tap.rating,
       }
     : null;
 }
@@ -80,10 +80,7 @@ function buildRatingPrompt({
 /** An implied touch is listed only when it decided the rally. */
 function buildTrail({analysis}: LatestRally): TrailTouch[] {
   return analysis.touches.flatMap(
-    (
-      {team, playerId, kind, rating, opponentNumber, touchIndex, result},
-      targetIndex,
-    ) => {
+    ({team, playerId, kind, tap, touchIndex, result}, targetIndex) => {
       const isImplied = touchIndex === null;
       return isImplied && result === 'inPlay'
         ? []
@@ -92,8 +89,7 @@ function buildTrail({analysis}: LatestRally): TrailTouch[] {
               team,
               playerId,
               kind,
-              rating,
-              opponentNumber,
+              tap: {rating: tap.rating, opponentNumber: tap.opponentNumber},
               targetIndex,
               isImplied,
             },

@@ -21,7 +21,7 @@ interface SpotFieldProps {
 export function SpotField({touch, onChange}: SpotFieldProps): ReactElement {
   const styles = useStyles();
   const half = getOtherTeam(touch.team);
-  const spot = getSpot(touch);
+  const spot = getSpot(touch.tap);
   return (
     <View style={styles.spotField}>
       <Field

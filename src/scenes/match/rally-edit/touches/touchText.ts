@@ -9,7 +9,7 @@ import {findZone, getSpot} from 'rules/zones';
 
 /** "12 Ortiz attack" or "Opponent 11 serve". */
 export function formatTouchName(
-  {playerId, kind, opponentNumber}: ClassifiedTouch,
+  {playerId, kind, tap: {opponentNumber}}: ClassifiedTouch,
   playersById: PlayersById,
 ): string {
   const name =
@@ -35,8 +35,9 @@ export function formatTouchFacts(
   touch: ClassifiedTouch,
   isRatable: boolean,
 ): string {
-  const {touchIndex, kind, rating} = touch;
-  const spot = getSpot(touch);
+  const {touchIndex, kind, tap} = touch;
+  const {rating} = tap;
+  const spot = getSpot(tap);
   const facts: string[] = [];
   if (touchIndex === null) {
     facts.push(translate('rallyLog.editor.facts.implied'));

@@ -5,7 +5,7 @@ import {translate} from 'i18n';
 import {getLastInsertionIndex, type LogPosition} from 'rules/logPosition';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import {isRallyEntry} from 'rules/selectors';
-import type {AnalyzedRally} from 'stats/countRally';
+import type {AnalyzedRally} from 'stats/analyzeMatch';
 
 export type LogItem = {key: string} & (
   | {type: 'rally'; rally: AnalyzedRally; warning: string}

@@ -51,7 +51,7 @@ export function TouchFields({
           hint={translate('touches.opponentNumberHint')}
           keyboardType="number-pad"
           maxLength={2}
-          value={String(touch.opponentNumber ?? '')}
+          value={String(touch.tap.opponentNumber ?? '')}
           onChangeText={text =>
             onChange({opponentNumber: parseOpponentNumber(text)})
           }
@@ -103,7 +103,7 @@ export function TouchFields({
             })),
             {value: null, label: translate('touches.unrated')},
           ]}
-          value={touch.rating}
+          value={touch.tap.rating}
           onSelect={rating => onChange({rating})}
         />
       )}
