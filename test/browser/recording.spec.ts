@@ -1,6 +1,7 @@
 import {
   expect,
   getButton,
+  getCenter,
   getVisibleText,
   pressButtons,
   test,
@@ -18,11 +19,6 @@ import {
 } from './support/live';
 
 test.beforeEach(({page}) => openLiveMatch(page));
-
-async function getCenter(locator) {
-  const {x, y, width, height} = await locator.boundingBox();
-  return {x: x + width / 2, y: y + height / 2};
-}
 
 test('acceptance: a set goes on at 25–24 and ends at 26–24', async ({page}) => {
   await tapToScore(page, 25, 24);
@@ -116,6 +112,21 @@ test.describe('on a touch screen', () => {
     });
     await tapRallies(page, 'block');
     await expectStatus(page, 'Block by 9 Kim, 15 Adeyemi');
+  });
+
+  test('a pad released under a dialog records nothing', async ({page}) => {
+    const first = {...(await getCenter(getPlayerButton(page, 9))), id: 0};
+    const second = {...(await getCenter(getButton(page, 'More'))), id: 1};
+    const devTools = await page.context().newCDPSession(page);
+    const sendTouch = (type, touchPoints) =>
+      devTools.send('Input.dispatchTouchEvent', {type, touchPoints});
+    await sendTouch('touchStart', [first, second]);
+    await sendTouch('touchEnd', [second]);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await sendTouch('touchEnd', []);
+    await pressButtons(page, 'Close');
+    await tapRallies(page, '5');
+    await expectTrail(page, ['5 serve']);
   });
 });
 

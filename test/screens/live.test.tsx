@@ -5,7 +5,11 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
-import {launchLive, pressByRole} from '../support/launchLive';
+import {
+  launchLive,
+  openSceneFromLive,
+  pressByRole,
+} from '../support/launchLive';
 import {pressButtons} from '../support/matchForms';
 import {
   playEvents,
@@ -20,6 +24,23 @@ import {waitUntilTappable} from '../support/pointerEvents';
 function pressPads(...labels) {
   labels.forEach(label => fireEvent.press(screen.getByLabelText(label)));
 }
+
+function tapLandingCourt(point) {
+  act(() =>
+    fireGestureHandler(
+      getByGestureTestId('landing-tap'),
+      [State.BEGAN, State.ACTIVE, State.END].map(state => ({
+        state,
+        ...point,
+      })),
+    ),
+  );
+}
+
+/** The native event of a finger that is already down, which `pointerEvents` does not stop. */
+const releasePad = pad => fireEvent(pad, 'buttonPress', {nativeEvent: {}});
+
+const getStatus = () => screen.getByTestId('live-status').props.children;
 
 const getScore = () =>
   ['us', 'them'].map(
@@ -77,6 +98,36 @@ test('a bounce after a dialog opens chooses nothing in it', async () => {
   expect(screen.getByText('Point us')).toBeOnTheScreen();
 });
 
+test.each(['5 Lund', 'Opponent', 'Ace'])(
+  'the pad %s records nothing when released under a dialog',
+  async label => {
+    await launchLive();
+    const expectedStatus = getStatus();
+    const pad = screen.getByLabelText(label);
+    await pressButtons('More');
+    releasePad(pad);
+    await pressButtons('Close');
+    expect(getStatus()).toBe(expectedStatus);
+  },
+);
+
+test('a pad records nothing when released under another scene', async () => {
+  await launchLive();
+  const pad = screen.getByLabelText('Ace');
+  await openSceneFromLive(['Sub'], 'Who goes out?');
+  releasePad(pad);
+  await pressButtons('Back');
+  expect(getScore()).toEqual([0, 0]);
+});
+
+test('the landing court marks nothing when released under a dialog', async () => {
+  await launchLive(playEvents(startTestMatch(), 'ace'));
+  await pressButtons('More');
+  tapLandingCourt({x: 0.5, y: 0.5});
+  await pressButtons('Close');
+  expect(screen.queryByTestId('landing-marker')).toBeNull();
+});
+
 test('a point without a rally closes the rating of the rally before it', async () => {
   await launchLive(playEvents(startTestMatch(), '5 opp opp-point'));
   await pressButtons('More', 'Point us');
@@ -110,16 +161,7 @@ test('a spot at the far left of their half is stored in their zone 1', async () 
   fireEvent(screen.getByTestId('landing-court'), 'layout', {
     nativeEvent: {layout: {width: 100, height: 100}},
   });
-  act(() =>
-    fireGestureHandler(
-      getByGestureTestId('landing-tap'),
-      [State.BEGAN, State.ACTIVE, State.END].map(state => ({
-        state,
-        x: 13,
-        y: 13,
-      })),
-    ),
-  );
+  tapLandingCourt({x: 13, y: 13});
   await waitFor(async () =>
     expect((await loadEvents())[0].touches[0]).toMatchObject({x: 1, y: 1}),
   );

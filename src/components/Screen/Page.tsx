@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
+import {PageActivityContext, usePageActivityCheck} from './pageActivity';
 import {useStyles} from './styles';
 
 export interface PageProps extends PropsWithChildren {
@@ -16,6 +17,7 @@ export function Page({
   ignoresTaps,
 }: PageProps & {ignoresTaps?: boolean}): ReactElement {
   const styles = useStyles();
+  const isPageActive = usePageActivityCheck(Boolean(dialog));
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -26,7 +28,9 @@ export function Page({
           aria-hidden={Boolean(dialog)}
           collapsable={false}
           style={dialog ? styles.inertContent : styles.fill}>
-          <SafeAreaView style={styles.fill}>{children}</SafeAreaView>
+          <PageActivityContext value={isPageActive}>
+            <SafeAreaView style={styles.fill}>{children}</SafeAreaView>
+          </PageActivityContext>
         </View>
         {dialog || null}
       </View>

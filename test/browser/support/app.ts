@@ -28,6 +28,11 @@ export const getButton = (scope, name) =>
 export const getVisibleText = (scope, text) =>
   scope.getByText(text, {exact: true}).filter({visible: true});
 
+export async function getCenter(locator) {
+  const {x, y, width, height} = await locator.boundingBox();
+  return {x: x + width / 2, y: y + height / 2};
+}
+
 export async function pressButtons(scope, ...names) {
   for (const name of names) {
     await getButton(scope, name).click();

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useServices} from 'context/services';
 import type {PadButtonProps} from 'services/views';
 
-import {useGuidedControl} from './guide';
+import {useRecordingControl} from './useRecordingControl';
 import {useStyles} from './styles';
 
 export interface TapTargetProps extends PadButtonProps {
@@ -20,11 +20,11 @@ export function TapTarget({
 }: TapTargetProps): ReactElement {
   const styles = useStyles();
   const {PadButton} = useServices();
-  const {runGuided} = useGuidedControl(controlId);
+  const {runPress} = useRecordingControl(controlId);
   return (
     <PadButton
       {...buttonProps}
-      onPress={() => runGuided(onPress)}
+      onPress={() => runPress(onPress)}
       style={[styles.target, style]}
     />
   );

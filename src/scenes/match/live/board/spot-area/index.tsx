@@ -10,8 +10,8 @@ import {useRuntime} from 'context/services';
 import {translate} from 'i18n';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
 import {useOurNetEdge} from 'scenes/match/live/board/useOurNetEdge';
-import {useGuidedControl} from 'scenes/match/shared/TapPad/guide';
 import {GUIDE_HIGHLIGHT} from 'scenes/match/shared/TapPad/styles';
+import {useRecordingControl} from 'scenes/match/shared/TapPad/useRecordingControl';
 
 import {useStyles} from './styles';
 
@@ -22,7 +22,7 @@ function SpotPicker(): ReactElement {
   const {controller} = useBoard();
   const ourNetEdge = useOurNetEdge();
   const prompt = useLiveView(view => view.spotPrompt);
-  const {isTarget, runGuided} = useGuidedControl(SPOT_CONTROL_ID);
+  const {isTarget, runPress} = useRecordingControl(SPOT_CONTROL_ID);
   const showsOurHalf = prompt?.sender === 'them';
   return (
     <LandingCourt
@@ -36,7 +36,7 @@ function SpotPicker(): ReactElement {
       )}
       spot={prompt?.spot ?? null}
       isIdle={prompt === null}
-      onSpot={spot => runGuided(() => controller.markSpot(spot))}
+      onSpot={spot => runPress(() => controller.markSpot(spot))}
       style={[styles.fill, isTarget && GUIDE_HIGHLIGHT]}
     />
   );

@@ -4,7 +4,7 @@ import type {Team} from 'types/rally';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useBoard} from 'scenes/match/live/board/context';
-import {useGuidedControl} from 'scenes/match/shared/TapPad/guide';
+import {useRecordingControl} from 'scenes/match/shared/TapPad/useRecordingControl';
 
 import {useStyles} from './styles';
 
@@ -26,11 +26,11 @@ export const TouchChip = memo(function TouchChipView({
 }: TouchChipProps): ReactElement {
   const styles = useStyles();
   const {onEditTouch} = useBoard();
-  const {runGuided} = useGuidedControl('touch');
+  const {runPress} = useRecordingControl('touch');
   return (
     <Touchable
       aria-label={`${title} ${caption}`}
-      onPress={() => runGuided(() => onEditTouch(targetIndex))}
+      onPress={() => runPress(() => onEditTouch(targetIndex))}
       style={[styles.chip, styles[team], isImplied && styles.impliedChip]}>
       <Text variant="button" numberOfLines={1}>
         {title}
