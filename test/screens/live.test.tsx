@@ -128,6 +128,12 @@ test('the landing court marks nothing when released under a dialog', async () =>
   expect(screen.queryByTestId('landing-marker')).toBeNull();
 });
 
+test('Sent free is disabled after a replay', async () => {
+  await launchLive(playEvents(startTestMatch(), '5 opp 3 5 12'));
+  await pressButtons('More', 'Replay');
+  expect(screen.getByLabelText('Sent free')).toBeDisabled();
+});
+
 test('a point without a rally closes the rating of the rally before it', async () => {
   await launchLive(playEvents(startTestMatch(), '5 opp opp-point'));
   await pressButtons('More', 'Point us');

@@ -5,12 +5,12 @@ import {findPromptedRallyEntry} from 'rules/promptedRally';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import {
   annotateTouch,
-  findFreeBallTargetIndex,
   findRatingTargetIndex,
   findSpotTargetIndex,
   type TouchChanges,
 } from 'rules/rally/annotations';
 import {isRallyEntry, locateEvent} from 'rules/selectors';
+import {findSentFreeTargetIndex} from 'rules/sentFree';
 
 import {upsertEvent} from './logUpdates';
 import type {ActionResult, AnnotationAction} from './types';
@@ -54,7 +54,7 @@ function resolveAnnotation(
         changes: action.spot,
       };
     case 'toggleSentFree': {
-      const targetIndex = findFreeBallTargetIndex(analysis);
+      const targetIndex = findSentFreeTargetIndex(rally, analysis);
       const isMarked =
         targetIndex !== null &&
         analysis.touches[targetIndex]?.kind === 'freeball';

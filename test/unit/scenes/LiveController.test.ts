@@ -65,3 +65,11 @@ test.each([
   controller.dispatch(action);
   expect(recorder.getState().log).toBe(log);
 });
+
+test('toggleSentFree does not reach a replayed rally', () => {
+  playEvents(recorder, '5 opp 3 5 12');
+  controller.dispatch({type: 'recordOutcome', outcome: 'replay'});
+  const {log} = recorder.getState();
+  controller.dispatch({type: 'toggleSentFree'});
+  expect(recorder.getState().log).toBe(log);
+});

@@ -3,11 +3,11 @@ import type {PassRating, Rally, Spot, Team} from 'types/rally';
 import type {TouchSummary} from 'formatting/touches';
 import {
   findAlternativeReading,
-  findFreeBallTargetIndex,
   findRatingTargetIndex,
   findSpotTargetIndex,
   type AlternativeReading,
 } from 'rules/rally/annotations';
+import {findSentFreeTargetIndex} from 'rules/sentFree';
 import {getSpot} from 'rules/zones';
 
 /** The open rally, or else the last finished one. */
@@ -116,7 +116,8 @@ function buildTrailShortcut({rally, analysis}: LatestRally): TrailShortcut {
   if (tagIndex >= 0) {
     return {type: 'tag', targetIndex: tagIndex};
   }
-  const touch = analysis.touches[findFreeBallTargetIndex(analysis) ?? -1];
+  const touch =
+    analysis.touches[findSentFreeTargetIndex(rally, analysis) ?? -1];
   return {
     type: 'sentFree',
     isEnabled: touch !== undefined,
