@@ -7,6 +7,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import {BounceGuard} from 'components/BounceGuard';
 import {createQueryClient} from 'context/queries';
 import {ServicesContext} from 'context/services';
 import {StartupScene} from 'scenes/startup';
@@ -22,7 +23,9 @@ export function App({services}: {services: Services}): ReactElement {
         <ThemeProvider>
           <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>
-              <StartupScene />
+              <BounceGuard>
+                <StartupScene />
+              </BounceGuard>
             </QueryClientProvider>
           </ServicesContext>
         </ThemeProvider>

@@ -2,7 +2,6 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {playEvents, startTestMatch} from '../support/matches';
 import {createSeededRuntime} from '../support/memoryRepository';
-import {waitUntilTappable} from '../support/pointerEvents';
 import {renderApp} from '../support/renderApp';
 
 const PDF_FILE = expect.objectContaining({
@@ -11,8 +10,7 @@ const PDF_FILE = expect.objectContaining({
 
 const pressLabel = async label =>
   fireEvent.press(await screen.findByLabelText(label));
-const pressText = async text =>
-  fireEvent.press(await waitUntilTappable(await screen.findByText(text)));
+const pressText = async text => fireEvent.press(await screen.findByText(text));
 const expectCall = (mock, argument) =>
   waitFor(() => expect(mock).toHaveBeenCalledWith(argument));
 

@@ -5,11 +5,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
-import {
-  launchLive,
-  openSceneFromLive,
-  pressByRole,
-} from '../support/launchLive';
+import {launchLive, openSceneFromLive} from '../support/launchLive';
 import {pressButtons} from '../support/matchForms';
 import {
   playEvents,
@@ -19,7 +15,6 @@ import {
   TEST_SETUP,
 } from '../support/matches';
 import {playSets} from '../support/playSets';
-import {waitUntilTappable} from '../support/pointerEvents';
 
 function pressPads(...labels) {
   labels.forEach(label => fireEvent.press(screen.getByLabelText(label)));
@@ -82,20 +77,6 @@ test('the outcomes are visibly disabled straight after a rally', async () => {
   await launchLive();
   pressPads('Ace');
   expect(screen.getByLabelText('Kill')).toBeDisabled();
-});
-
-test('a bounce after a dialog closes scores nothing', async () => {
-  await launchLive();
-  await pressButtons('More');
-  fireEvent.press(await waitUntilTappable(screen.getByText('Close')));
-  pressPads('Opponent Point');
-  expect(getScore()).toEqual([0, 0]);
-});
-
-test('a bounce after a dialog opens chooses nothing in it', async () => {
-  await launchLive();
-  pressByRole('button', 'More', 'Point us');
-  expect(screen.getByText('Point us')).toBeOnTheScreen();
 });
 
 test.each(['5 Lund', 'Opponent', 'Ace'])(

@@ -3,12 +3,10 @@ import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {foldMatch} from 'rules/foldMatch';
 
 import {TEST_SEASON} from './matches';
-import {waitUntilTappable} from './pointerEvents';
 
 export async function pressButtons(...names) {
   for (const name of names) {
     const button = await screen.findByRole('button', {name});
-    await waitUntilTappable(button);
     await act(async () => fireEvent.press(button));
   }
 }

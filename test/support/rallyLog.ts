@@ -3,7 +3,6 @@ import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {foldMatch} from 'rules/foldMatch';
 
 import {createSeededRuntime} from './memoryRepository';
-import {waitUntilTappable} from './pointerEvents';
 import {renderApp} from './renderApp';
 
 export const getButton = name => screen.getByRole('button', {name});
@@ -17,9 +16,7 @@ export const getSetScore = () =>
 /** Each press also flushes the reads and writes that it starts. */
 export async function pressButtons(...names) {
   for (const name of names) {
-    fireEvent.press(
-      await waitUntilTappable(await screen.findByRole('button', {name})),
-    );
+    fireEvent.press(await screen.findByRole('button', {name}));
     await act(() => jest.advanceTimersByTimeAsync(1));
   }
 }

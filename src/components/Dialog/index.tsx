@@ -13,6 +13,7 @@ import {translate} from 'i18n';
 
 import {useStyles} from './styles';
 import {useAndroidBackButton} from './useAndroidBackButton';
+import {useDialogBounceGuard} from './useDialogBounceGuard';
 
 export interface DialogProps extends PropsWithChildren {
   title: string;
@@ -38,6 +39,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   useAndroidBackButton(onDismiss);
+  useDialogBounceGuard();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <View style={[styles.layer, styles.scrim]}>

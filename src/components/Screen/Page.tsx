@@ -10,20 +10,14 @@ export interface PageProps extends PropsWithChildren {
   dialog?: ReactNode;
 }
 
-/** The black page, clear of the notch, the home bar and the keyboard. `ignoresTaps` covers its dialog too. */
-export function Page({
-  children,
-  dialog,
-  ignoresTaps,
-}: PageProps & {ignoresTaps?: boolean}): ReactElement {
+/** The black page, clear of the notch, the home bar and the keyboard. */
+export function Page({children, dialog}: PageProps): ReactElement {
   const styles = useStyles();
   const isPageActive = usePageActivityCheck(Boolean(dialog));
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View
-        collapsable={false}
-        style={ignoresTaps ? styles.inertContent : styles.fill}>
+      <View style={styles.fill}>
         <View
           aria-hidden={Boolean(dialog)}
           collapsable={false}

@@ -27,8 +27,7 @@ const DIALOGS = {
 };
 
 function LiveMatch(openMatch: OpenMatch): ReactElement {
-  const {board, dialog, ignoresTaps, ...dialogProps} =
-    useLiveViewModel(openMatch);
+  const {board, dialog, ...dialogProps} = useLiveViewModel(openMatch);
   const renderDialog = (): ReactElement | null => {
     if (dialog?.name === 'touch') {
       return (
@@ -43,7 +42,7 @@ function LiveMatch(openMatch: OpenMatch): ReactElement {
   };
   return (
     <BoardContext value={board}>
-      <Page dialog={renderDialog()} ignoresTaps={ignoresTaps}>
+      <Page dialog={renderDialog()}>
         <LiveBoard header={<ScoreboardHeader />} />
       </Page>
     </BoardContext>

@@ -15,16 +15,12 @@ import type {
   LiveDialogProps,
   MatchRouteName,
 } from './dialogs/types';
-import {BOUNCE_INTERVAL_MS} from './model/LiveController';
-import {useHasJustChanged} from './useHasJustChanged';
 
 type OpenDialog = {name: LiveDialogName} | {name: 'touch'; targetIndex: number};
 
 export interface LiveViewModel extends LiveDialogProps {
   board: Board;
   dialog: OpenDialog | null;
-  /** A bounce on the button that opened or closed a dialog would land on whatever is now under it. */
-  ignoresTaps: boolean;
 }
 
 export function useLiveViewModel(openMatch: OpenMatch): LiveViewModel {
@@ -32,7 +28,6 @@ export function useLiveViewModel(openMatch: OpenMatch): LiveViewModel {
   const {recorder} = openMatch;
   const matchId = recorder.getState().log.match.id;
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
-  const ignoresTaps = useHasJustChanged(dialog, BOUNCE_INTERVAL_MS);
 
   const onOpenScene = useCallback(
     (name: MatchRouteName) => {
@@ -67,7 +62,6 @@ export function useLiveViewModel(openMatch: OpenMatch): LiveViewModel {
   return {
     board,
     dialog,
-    ignoresTaps,
     onOpenScene,
     onOpenDialog: name => setDialog({name}),
     onClose: () => setDialog(null),

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement} from 'react';
+import {useContext, type ReactElement} from 'react';
 
+import {BounceGuardContext} from 'components/BounceGuard/context';
 import {Button} from 'components/Button';
 import {ChoiceGroup} from 'components/ChoiceGroup';
 import {Dialog} from 'components/Dialog';
@@ -26,6 +27,7 @@ export function TouchDialog({
 }: TouchDialogProps): ReactElement {
   const styles = useStyles();
   const {playersById, onEditTouch} = useBoard();
+  const activateBounceGuard = useContext(BounceGuardContext);
   const {
     rally,
     analysis,
@@ -36,6 +38,11 @@ export function TouchDialog({
   } = useTouchDialogViewModel(targetIndex);
   const touch = analysis.touches[targetIndex];
   const touchIndex = touch?.touchIndex ?? null;
+  const selectTouch = (index: number): void => {
+    // Each touch has different fields, so the dialog resizes under the finger.
+    activateBounceGuard();
+    onEditTouch(index);
+  };
   const tagAndClose = (opponentNumber: number): void => {
     onChangeTouch({opponentNumber});
     onClose();
@@ -52,7 +59,7 @@ export function TouchDialog({
           label: formatTouch(other, playersById),
         }))}
         value={targetIndex}
-        onSelect={onEditTouch}
+        onSelect={selectTouch}
       />
       {touchIndex !== null && (
         <Button

@@ -1,6 +1,7 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 
 import type {Outcome, Spot} from 'types/rally';
+import {BOUNCE_INTERVAL_MS} from 'configuration/input';
 import {describeRefusal} from 'formatting/errors';
 import type {MatchNames} from 'formatting/logEntries';
 import {translate} from 'i18n';
@@ -10,9 +11,6 @@ import {Store} from 'operations/Store';
 import type {Haptics} from 'services/system';
 
 import {buildLiveView, type LiveView} from './liveView';
-
-/** A second tap within this time is taken for a bouncing finger. */
-export const BOUNCE_INTERVAL_MS = 250;
 
 /** Turns taps into recorder actions, and the recorder's state into a `LiveView`. */
 export class LiveController extends Store<LiveView> {
