@@ -10,9 +10,3 @@ notifyManager.setNotifyFunction(notify =>
     notify();
   }),
 );
-
-// fireEvent does no hit testing, so the guard's overlay would add only a timer that fires outside act().
-// doubleTap.spec.ts tests the guard with real hit testing.
-jest.mock('components/BounceGuard', () => ({
-  BounceGuard: ({children}) => children,
-}));

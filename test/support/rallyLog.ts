@@ -30,8 +30,6 @@ export function selectChoice(groupLabel, name) {
 /** Launches the app on the recorder's live match and returns a reader of the stored match. */
 export async function launchLiveMatch(recorder) {
   const {repository} = await createSeededRuntime({recorders: [recorder]});
-  // FlatList renders rows on a timer, which would otherwise fire outside act().
-  jest.useFakeTimers();
   renderApp(repository);
   await screen.findByLabelText('More');
   const matchId = recorder.getState().log.match.id;

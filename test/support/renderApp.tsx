@@ -64,6 +64,8 @@ function createTestServices(repository) {
 /** Launches the real App under the React Native preset and returns its services. */
 export function renderApp(repository, serviceOverrides = {}) {
   const services = {...createTestServices(repository), ...serviceOverrides};
+  // FlatList renders rows on a timer, which would otherwise fire outside act().
+  jest.useFakeTimers();
   // No native view reports insets here; App's provider inherits these.
   render(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
