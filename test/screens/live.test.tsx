@@ -115,6 +115,15 @@ test('Sent free is disabled after a replay', async () => {
   expect(screen.getByLabelText('Sent free')).toBeDisabled();
 });
 
+test('Sent free is disabled once our last touch has left the trail', async () => {
+  await launchLive(playEvents(startTestMatch(), '5 opp 3 5 12'));
+  pressPads('Their block', 'Free ball');
+  expect(screen.getByLabelText('Sent free')).toBeEnabled();
+  pressPads('Opponent');
+  expect(screen.queryByLabelText('12 attack')).toBeNull();
+  expect(screen.getByLabelText('Sent free')).toBeDisabled();
+});
+
 test('a point without a rally closes the rating of the rally before it', async () => {
   await launchLive(playEvents(startTestMatch(), '5 opp opp-point'));
   await pressButtons('More', 'Point us');

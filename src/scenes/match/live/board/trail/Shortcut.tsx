@@ -4,12 +4,21 @@ import {translate} from 'i18n';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
 import {LabeledPad} from 'scenes/match/shared/TapPad/LabeledPad';
 
+import {countHiddenTouches} from './overflow';
+
 export const SHORTCUT_CONTROL_ID = 'shortcut';
 
 /** Sent free during a rally; afterwards the other reading of ambiguous taps, or tagging their player. */
-export function Shortcut(): ReactElement {
+export function Shortcut({slotCount}: {slotCount: number}): ReactElement {
   const {controller, onEditTouch} = useBoard();
   const shortcut = useLiveView(view => view.trailShortcut);
+  const areOurTouchesHidden = useLiveView(({trail}) => {
+    const hiddenCount = countHiddenTouches(trail.length, slotCount);
+    return (
+      hiddenCount > 0 &&
+      trail.slice(hiddenCount).every(({team}) => team === 'them')
+    );
+  });
   switch (shortcut.type) {
     case 'sentFree':
       return (
@@ -17,7 +26,7 @@ export function Shortcut(): ReactElement {
           controlId={SHORTCUT_CONTROL_ID}
           label={translate('live.trail.sentFree')}
           tone={shortcut.isSelected ? 'light' : 'outline'}
-          disabled={!shortcut.isEnabled}
+          disabled={!shortcut.isEnabled || areOurTouchesHidden}
           selected={shortcut.isSelected}
           onPress={() => controller.dispatch({type: 'toggleSentFree'})}
         />

@@ -6,6 +6,7 @@ import {translate} from 'i18n';
 import {useBoard, useLiveView} from 'scenes/match/live/board/context';
 import {useTokens} from 'theme';
 
+import {countHiddenTouches} from './overflow';
 import {Shortcut} from './Shortcut';
 import {MIN_CHIP_WIDTHS, useStyles} from './styles';
 import {TouchChip} from './TouchChip';
@@ -20,19 +21,20 @@ const EmptySlot = memo(function EmptySlotView(): ReactElement {
 function TouchChips({slotCount}: {slotCount: number}): ReactElement[] {
   const {playersById} = useBoard();
   const trail = useLiveView(view => view.trail);
-  const overflowCount = Math.max(0, trail.length - slotCount);
+  const hiddenCount = countHiddenTouches(trail.length, slotCount);
+  const slotTouches = trail.slice(-slotCount);
   return Array.from({length: slotCount}, (_value, slotIndex) => {
-    const touch = trail[overflowCount + slotIndex];
+    const touch = slotTouches[slotIndex];
     if (touch === undefined) {
       return <EmptySlot key={slotIndex} />;
     }
-    const isOverflowSlot = overflowCount > 0 && slotIndex === 0;
+    const isOverflowSlot = hiddenCount > 0 && slotIndex === 0;
     return (
       <TouchChip
         key={slotIndex}
         title={
           isOverflowSlot
-            ? translate('live.trail.earlierCount', {count: overflowCount + 1})
+            ? translate('live.trail.earlierCount', {count: hiddenCount})
             : formatToucher(touch, playersById)
         }
         caption={
@@ -53,18 +55,17 @@ export function Trail(): ReactElement {
   const minChipWidth =
     MIN_CHIP_WIDTHS[useTokens().isTablet ? 'tablet' : 'phone'];
   const [width, setWidth] = useState(0);
+  const slotCount = Math.max(MIN_SLOT_COUNT, Math.floor(width / minChipWidth));
   return (
     <View style={styles.trail}>
       <View
         testID="touch-trail"
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
         style={styles.chips}>
-        <TouchChips
-          slotCount={Math.max(MIN_SLOT_COUNT, Math.floor(width / minChipWidth))}
-        />
+        <TouchChips slotCount={slotCount} />
       </View>
       <View style={styles.shortcut}>
-        <Shortcut />
+        <Shortcut slotCount={slotCount} />
       </View>
     </View>
   );
