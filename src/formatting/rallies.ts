@@ -1,14 +1,12 @@
 import type {RallyAnalysis} from 'types/analysis';
 import type {PlayersById} from 'types/player';
-import type {Rally} from 'types/rally';
 import {translate} from 'i18n';
 
 import {formatPlayerId} from './names';
 
 /** A rally in words, such as "Kill by 12 Ortiz, assist 5 Lund". */
 export function describeRally(
-  {outcome, pointTo}: Rally,
-  {touches, cause}: RallyAnalysis,
+  {rally: {outcome, pointTo}, touches, cause}: RallyAnalysis,
   playersById: PlayersById,
 ): string {
   if (pointTo === null || cause === null) {

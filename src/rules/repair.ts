@@ -112,9 +112,7 @@ function pinLiberoTouch(
       (kind === 'serve' || touchIndex === 0),
   );
   const override = analysis.touches[targetIndex]?.kind;
-  return (
-    annotateTouch(entry.event, analysis, targetIndex, {override}) ?? entry.event
-  );
+  return annotateTouch(analysis, targetIndex, {override}) ?? entry.event;
 }
 
 /** Stores the kinds that depend on `rules.liberoServes`, so that changing it moves no recorded credit. */

@@ -2,6 +2,8 @@ import type {MatchSummary, SetSummary} from 'types/match';
 import type {Rally} from 'types/rally';
 import type {LogEntry, MatchState, RallyEntry, SetState} from 'types/state';
 
+import {hasSameScore} from './sameScore';
+
 export function isRallyEntry(entry: LogEntry): entry is RallyEntry {
   return entry.event.type === 'rally';
 }
@@ -32,6 +34,15 @@ export function findOpenRally(set: SetState): Rally | null {
 /** The open rally, or else the last finished one. */
 export function findLatestRallyEntry(set: SetState): RallyEntry | null {
   return set.entries.filter(isRallyEntry).at(-1) ?? null;
+}
+
+/**
+ * The rally that takes a rating or a spot. Null once points without a rally
+ * have followed it: the rating or spot would then be meant for one of those.
+ */
+export function findPromptedRallyEntry(set: SetState): RallyEntry | null {
+  const entry = findLatestRallyEntry(set);
+  return entry && hasSameScore(entry.after, set.current) ? entry : null;
 }
 
 export interface EventLocation {

@@ -31,7 +31,7 @@ export const RallyRow = memo(function RallyRowView({
     <LogRow
       leading={<ScoreTile score={entry.after} pointTo={entry.event.pointTo} />}
       overline={location ? `${location}\n${facts}` : facts}
-      title={describeRally(entry.event, analysis, playersById)}
+      title={describeRally(analysis, playersById)}
       detail={formatTouchTrail(rally, playersById)}
       warning={warning}
       onPress={() => onPress(rally)}

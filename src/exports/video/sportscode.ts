@@ -75,7 +75,7 @@ function buildInstance(
       ),
       buildLabel(
         translate('exportFiles.columns.outcome'),
-        describeRally(event, analysis, playersById),
+        describeRally(analysis, playersById),
       ),
       ...ourTouches.map(buildTouchLabel),
     ],

@@ -19,11 +19,11 @@ function formatTimestamp(milliseconds: number): string {
 export function writeWebVtt(report: Report): string {
   const {sets, playersById} = getMatchSource(report);
   const cues = listClips(sets).map(
-    ({set, entry: {event, after}, analysis, startMs, endMs}) => {
+    ({set, entry: {after}, analysis, startMs, endMs}) => {
       const text = translate('exportFiles.subtitle', {
         setNumber: set.index + 1,
         score: formatScore(after.usScore, after.themScore),
-        rally: describeRally(event, analysis, playersById),
+        rally: describeRally(analysis, playersById),
       });
       return [
         `s${set.index + 1}-r${after.rallySeq}`,

@@ -1,16 +1,18 @@
 import type {RallyAnalysis} from 'types/analysis';
-import type {Rally} from 'types/rally';
 import type {MatchState, RallyEntry, SetState} from 'types/state';
-import {findPromptedRallyEntry} from 'rules/promptedRally';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import {
   annotateTouch,
+  findFreeBallTargetIndex,
   findRatingTargetIndex,
   findSpotTargetIndex,
   type TouchChanges,
 } from 'rules/rally/annotations';
-import {isRallyEntry, locateEvent} from 'rules/selectors';
-import {findSentFreeTargetIndex} from 'rules/sentFree';
+import {
+  findPromptedRallyEntry,
+  isRallyEntry,
+  locateEvent,
+} from 'rules/selectors';
 
 import {upsertEvent} from './logUpdates';
 import type {ActionResult, AnnotationAction} from './types';
@@ -37,7 +39,6 @@ function findTargetRally(
 
 function resolveAnnotation(
   action: AnnotationAction,
-  rally: Rally,
   analysis: RallyAnalysis,
 ): Annotation {
   switch (action.type) {
@@ -45,16 +46,16 @@ function resolveAnnotation(
       return action;
     case 'ratePass':
       return {
-        targetIndex: findRatingTargetIndex(rally, analysis),
+        targetIndex: findRatingTargetIndex(analysis),
         changes: {rating: action.rating},
       };
     case 'markSpot':
       return {
-        targetIndex: findSpotTargetIndex(rally, analysis),
+        targetIndex: findSpotTargetIndex(analysis),
         changes: action.spot,
       };
     case 'toggleSentFree': {
-      const targetIndex = findSentFreeTargetIndex(rally, analysis);
+      const targetIndex = findFreeBallTargetIndex(analysis);
       const isMarked =
         targetIndex !== null &&
         analysis.touches[targetIndex]?.kind === 'freeball';
@@ -73,14 +74,8 @@ export function applyAnnotationAction(
   }
   const {set, entry} = target;
   const analysis = analyzeRallyEntry(entry, set.log, state.log.match.rules);
-  const {targetIndex, changes} = resolveAnnotation(
-    action,
-    entry.event,
-    analysis,
-  );
+  const {targetIndex, changes} = resolveAnnotation(action, analysis);
   const rally =
-    targetIndex === null
-      ? null
-      : annotateTouch(entry.event, analysis, targetIndex, changes);
+    targetIndex === null ? null : annotateTouch(analysis, targetIndex, changes);
   return rally ? upsertEvent(state.log, set.log, rally) : 'targetNotFound';
 }

@@ -9,10 +9,10 @@ import {findLastTouchIndex} from './touches';
 export type TouchChanges = Partial<Omit<Touch, 'offsetMs'>>;
 
 /** The touch that the 0–3 strip rates: our reception, or our serve for their pass. */
-export function findRatingTargetIndex(
-  rally: Rally,
-  {touches}: RallyAnalysis,
-): number | null {
+export function findRatingTargetIndex({
+  rally,
+  touches,
+}: RallyAnalysis): number | null {
   const targetIndex = touches.findIndex(
     ({team, kind, isReception}) =>
       team === 'us' && (isReception || kind === 'serve'),
@@ -35,10 +35,10 @@ export function acceptsSpot({
 }
 
 /** The touch that the landing overlay takes a spot for: the latest serve or attack. */
-export function findSpotTargetIndex(
-  rally: Rally,
-  {touches}: RallyAnalysis,
-): number | null {
+export function findSpotTargetIndex({
+  rally,
+  touches,
+}: RallyAnalysis): number | null {
   const target = touches
     .filter(({kind, isAttackAttempt}) => kind === 'serve' || isAttackAttempt)
     .at(-1);
@@ -49,12 +49,15 @@ export function findSpotTargetIndex(
 
 /** The touch that Sent free marks: our last tap, unless that is the serve. */
 export function findFreeBallTargetIndex({
+  rally,
   touches,
 }: RallyAnalysis): number | null {
   const targetIndex = findLastTouchIndex(touches, 'us');
-  return targetIndex > 0 && touches[targetIndex]?.touchIndex !== null
-    ? targetIndex
-    : null;
+  const isMarkable =
+    targetIndex > 0 &&
+    touches[targetIndex]?.touchIndex !== null &&
+    rally.outcome !== 'replay';
+  return isMarkable ? targetIndex : null;
 }
 
 /** The kinds that the user may choose for a tapped touch. */
@@ -106,11 +109,11 @@ function findAlternativeKind(
 }
 
 /** Where the taps before Kill or Error are ambiguous, the reading that was not chosen. */
-export function findAlternativeReading(
-  rally: Rally,
-  {touches}: RallyAnalysis,
-  frontRowIds: readonly string[],
-): AlternativeReading | null {
+export function findAlternativeReading({
+  rally,
+  touches,
+  context,
+}: RallyAnalysis): AlternativeReading | null {
   const targetIndex = findLastTouchIndex(touches, 'us');
   const touch = touches[targetIndex];
   if (touch === undefined || touch.touchIndex === null) {
@@ -120,19 +123,19 @@ export function findAlternativeReading(
     rally,
     touch,
     touches[targetIndex - 1],
-    frontRowIds.includes(touch.playerId),
+    context.frontRowIds.includes(touch.playerId),
   );
   return kind === null ? null : {targetIndex, kind};
 }
 
 /** Applies `changes` to a touch, storing it first if it was implied. Null when `targetIndex` is out of range. */
 export function annotateTouch(
-  rally: Rally,
   analysis: RallyAnalysis,
   targetIndex: number,
   changes: TouchChanges,
 ): Rally | null {
-  const target = analysis.touches[targetIndex];
+  const {rally, touches} = analysis;
+  const target = touches[targetIndex];
   if (target === undefined) {
     return null;
   }
@@ -141,7 +144,7 @@ export function annotateTouch(
     ? {playerId: target.playerId, ...changes}
     : changes;
   if (target.touchIndex === null) {
-    return storeImpliedTouch(rally, analysis, target, fields);
+    return storeImpliedTouch(analysis, target, fields);
   }
   return {
     ...rally,

@@ -37,18 +37,18 @@ export function removeTouch(rally: Rally, touchIndex: number): Rally {
 
 /** A tapped server stays the server in another rotation, where the tap would otherwise be read as a dig. */
 export function setRallyServe(
-  rally: Rally,
   analysis: RallyAnalysis,
   serve: Pick<Rally, 'servingTeam' | 'rotation'>,
 ): Rally {
+  const {rally} = analysis;
   const [serveTouch] = analysis.touches;
   const movesTappedServer =
     rally.servingTeam === 'us' &&
     serve.rotation !== rally.rotation &&
-    serveTouch?.touchIndex === 0 &&
+    serveTouch.touchIndex === 0 &&
     rally.touches[0]?.playerId !== IMPLIED_SERVER_ID;
   const pinnedRally = movesTappedServer
-    ? annotateTouch(rally, analysis, 0, {override: 'serve'})
+    ? annotateTouch(analysis, 0, {override: 'serve'})
     : null;
   return changeRallyServe(pinnedRally ?? rally, serve);
 }

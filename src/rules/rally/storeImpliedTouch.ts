@@ -18,7 +18,7 @@ function materializeTouch({
 }
 
 /** The rally's taps with their derived kinds as overrides. */
-function pinTouchKinds(rally: Rally, {touches}: RallyAnalysis): Touch[] {
+function pinTouchKinds({rally, touches}: RallyAnalysis): Touch[] {
   const tappedTouches = touches.filter(({touchIndex}) => touchIndex !== null);
   return rally.touches.map((tap, index) =>
     tap.playerId === IMPLIED_SERVER_ID
@@ -35,12 +35,11 @@ function serializeReading({touches}: RallyAnalysis): string {
 
 /** Stores the implied `target` with `changes`. Storing it does not alter how the other touches are read. */
 export function storeImpliedTouch(
-  rally: Rally,
   analysis: RallyAnalysis,
   target: ClassifiedTouch,
   changes: Partial<Touch>,
 ): Rally {
-  const {touches, context} = analysis;
+  const {rally, touches, context} = analysis;
   const earlierTouches = touches.slice(0, touches.indexOf(target));
   const earlierTaps = earlierTouches.filter(
     ({touchIndex}) => touchIndex !== null,
@@ -64,7 +63,7 @@ export function storeImpliedTouch(
     serializeReading(analyzeRally(insertTarget(rally.touches), context)) ===
     serializeReading(analysis);
   return insertTarget(
-    keepsReading ? rally.touches : pinTouchKinds(rally, analysis),
+    keepsReading ? rally.touches : pinTouchKinds(analysis),
     changes,
   );
 }

@@ -6,8 +6,8 @@ import {getLatestRally, playRally} from '../../support/rallyNotation';
 const PLAYERS_BY_ID = new Map(TEST_PLAYERS.map(player => [player.id, player]));
 
 function describeLatestRally(recorder) {
-  const {rally, analysis} = getLatestRally(recorder);
-  return describeRally(rally, analysis, PLAYERS_BY_ID);
+  const {analysis} = getLatestRally(recorder);
+  return describeRally(analysis, PLAYERS_BY_ID);
 }
 
 test.each([

@@ -17,8 +17,8 @@ import {assertForWalks, playRandomMatch} from '../../support/randomActions';
 const SPOT = {x: 0.5, y: 0.8};
 
 function findLatestAlternative(recorder) {
-  const {rally, analysis} = getLatestRally(recorder);
-  return findAlternativeReading(rally, analysis, analysis.context.frontRowIds);
+  const {analysis} = getLatestRally(recorder);
+  return findAlternativeReading(analysis);
 }
 
 function annotateLatestRally(recorder, targetIndex, changes) {
@@ -87,9 +87,9 @@ describe('a rating', () => {
   ])(
     'is not asked for when served by %s with the taps "%s"',
     (serves, taps) => {
-      const {rally, analysis} = getLatestRally(playRally(serves, taps));
+      const {analysis} = getLatestRally(playRally(serves, taps));
 
-      expect(findRatingTargetIndex(rally, analysis)).toBeNull();
+      expect(findRatingTargetIndex(analysis)).toBeNull();
     },
   );
 });
@@ -177,12 +177,11 @@ describe('annotating an implied touch', () => {
     ];
     assertForWalks(walk => {
       const {sets} = buildTestReport(playRandomMatch(walk));
-      for (const {entry, analysis} of sets.flatMap(({rallies}) => rallies)) {
+      for (const {analysis} of sets.flatMap(({rallies}) => rallies)) {
         for (const touch of analysis.touches.filter(
           ({touchIndex}) => touchIndex === null,
         )) {
           const annotated = annotateTouch(
-            entry.event,
             analysis,
             analysis.touches.indexOf(touch),
             SPOT,

@@ -75,11 +75,7 @@ export function VideoAlignmentDialog({
               rally.entry.after.usScore,
               rally.entry.after.themScore,
             ),
-            rally: describeRally(
-              rally.entry.event,
-              rally.analysis,
-              playersById,
-            ),
+            rally: describeRally(rally.analysis, playersById),
           })}
         </Text>
       )}

@@ -51,8 +51,7 @@ export function useRallyDraft(
       rally,
       analysis,
       changeTouch(targetIndex, changes) {
-        const changed =
-          annotateTouch(rally, analysis, targetIndex, changes) ?? rally;
+        const changed = annotateTouch(analysis, targetIndex, changes) ?? rally;
         // Counted from the end, because storing an implied touch can also store those before it.
         const storedIndex =
           changed.touches.length -
@@ -76,7 +75,7 @@ export function useRallyDraft(
         setRally(current => removeTouch(current, touchIndex)),
       setOutcome: outcome =>
         setRally(current => setRallyOutcome(current, outcome)),
-      setServe: serve => setRally(setRallyServe(rally, analysis, serve)),
+      setServe: serve => setRally(setRallyServe(analysis, serve)),
       setEndingOnly: endingOnly =>
         setRally(current => ({...current, endingOnly})),
     };

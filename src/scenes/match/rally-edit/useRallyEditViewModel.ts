@@ -73,7 +73,7 @@ export function useRallyEditViewModel(
 
   const setIndex = position.set.log.index;
   const snapshot = getSnapshotAt(position);
-  const description = describeRally(rally, analysis, playersById);
+  const description = describeRally(analysis, playersById);
   const saveAction = useMemo(
     () => createSaveAction(position, rally),
     [position, rally],

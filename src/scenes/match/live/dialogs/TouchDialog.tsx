@@ -49,7 +49,7 @@ export function TouchDialog({
   };
   return (
     <Dialog
-      title={describeRally(rally, analysis, playersById)}
+      title={describeRally(analysis, playersById)}
       dismissLabel={translate('live.touchEditor.done')}
       onDismiss={onClose}>
       <ChoiceGroup
@@ -88,7 +88,7 @@ export function TouchDialog({
         <TouchFields
           rally={rally}
           touch={touch}
-          isRatable={findRatingTargetIndex(rally, analysis) === targetIndex}
+          isRatable={findRatingTargetIndex(analysis) === targetIndex}
           playerIds={playerIds}
           playersById={playersById}
           onChange={onChangeTouch}

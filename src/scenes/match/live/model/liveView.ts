@@ -1,3 +1,4 @@
+import type {RallyAnalysis} from 'types/analysis';
 import type {Match, MatchResult, SetSummary, TeamCounts} from 'types/match';
 import {OUTCOMES, type Outcome, type Team} from 'types/rally';
 import type {Side} from 'types/set';
@@ -6,14 +7,18 @@ import type {MatchNames} from 'formatting/logEntries';
 import {listAvailableLiberoIds} from 'rules/availablePlayers';
 import {findReplacedPlayerId, getServerId} from 'rules/libero';
 import {isOutcomePossible} from 'rules/outcomes';
-import {findPromptedRallyEntry} from 'rules/promptedRally';
 import {analyzeRallyEntry} from 'rules/rally/analyzeRally';
 import {getMatchResult} from 'rules/scoring';
-import {findLiveSet, findOpenRally, summarizeSet} from 'rules/selectors';
+import {
+  findLiveSet,
+  findOpenRally,
+  findPromptedRallyEntry,
+  summarizeSet,
+} from 'rules/selectors';
 import {countSubstitutionsLeft} from 'rules/substitutions';
 import {countTimeoutsLeft} from 'rules/timeouts';
 
-import {buildRallyView, type LatestRally, type RallyView} from './rallyView';
+import {buildRallyView, type RallyView} from './rallyView';
 import {describeStatus} from './statusText';
 
 export interface ScoreboardView {
@@ -68,15 +73,12 @@ export function getLastSet({sets, log}: MatchState): SetState {
   return set;
 }
 
-function analyzeLatestRally(set: SetState, {rules}: Match): LatestRally | null {
+function analyzeLatestRally(
+  set: SetState,
+  {rules}: Match,
+): RallyAnalysis | null {
   const entry = findPromptedRallyEntry(set);
-  if (entry === null) {
-    return null;
-  }
-  return {
-    rally: entry.event,
-    analysis: analyzeRallyEntry(entry, set.log, rules),
-  };
+  return entry && analyzeRallyEntry(entry, set.log, rules);
 }
 
 function buildScoreboard(

@@ -1,20 +1,14 @@
 import type {RallyAnalysis} from 'types/analysis';
-import type {PassRating, Rally, Spot, Team} from 'types/rally';
+import type {PassRating, Spot, Team} from 'types/rally';
 import type {TouchSummary} from 'formatting/touches';
 import {
   findAlternativeReading,
+  findFreeBallTargetIndex,
   findRatingTargetIndex,
   findSpotTargetIndex,
   type AlternativeReading,
 } from 'rules/rally/annotations';
-import {findSentFreeTargetIndex} from 'rules/sentFree';
 import {getSpot} from 'rules/zones';
-
-/** The open rally, or else the last finished one. */
-export interface LatestRally {
-  rally: Rally;
-  analysis: RallyAnalysis;
-}
 
 export interface SpotPrompt {
   sender: Team;
@@ -53,8 +47,8 @@ const EMPTY_RALLY_VIEW: RallyView = {
   trailShortcut: {type: 'sentFree', isEnabled: false, isSelected: false},
 };
 
-function buildSpotPrompt({rally, analysis}: LatestRally): SpotPrompt | null {
-  const touch = analysis.touches[findSpotTargetIndex(rally, analysis) ?? -1];
+function buildSpotPrompt(analysis: RallyAnalysis): SpotPrompt | null {
+  const touch = analysis.touches[findSpotTargetIndex(analysis) ?? -1];
   return touch
     ? {
         sender: touch.team,
@@ -64,11 +58,8 @@ function buildSpotPrompt({rally, analysis}: LatestRally): SpotPrompt | null {
     : null;
 }
 
-function buildRatingPrompt({
-  rally,
-  analysis,
-}: LatestRally): RatingPrompt | null {
-  const touch = analysis.touches[findRatingTargetIndex(rally, analysis) ?? -1];
+function buildRatingPrompt(analysis: RallyAnalysis): RatingPrompt | null {
+  const touch = analysis.touches[findRatingTargetIndex(analysis) ?? -1];
   return touch
     ? {
         passerId: touch.isReception ? touch.playerId : null,
@@ -78,7 +69,7 @@ function buildRatingPrompt({
 }
 
 /** An implied touch is listed only when it decided the rally. */
-function buildTrail({analysis}: LatestRally): TrailTouch[] {
+function buildTrail(analysis: RallyAnalysis): TrailTouch[] {
   return analysis.touches.flatMap(
     ({team, playerId, kind, tap, touchIndex, result}, targetIndex) => {
       const isImplied = touchIndex === null;
@@ -98,14 +89,10 @@ function buildTrail({analysis}: LatestRally): TrailTouch[] {
   );
 }
 
-function buildTrailShortcut({rally, analysis}: LatestRally): TrailShortcut {
-  const alternative = findAlternativeReading(
-    rally,
-    analysis,
-    analysis.context.frontRowIds,
-  );
+function buildTrailShortcut(analysis: RallyAnalysis): TrailShortcut {
+  const alternative = findAlternativeReading(analysis);
   if (alternative) {
-    return {type: 'alternative', rallyId: rally.id, ...alternative};
+    return {type: 'alternative', rallyId: analysis.rally.id, ...alternative};
   }
   const tagIndex = analysis.touches.findIndex(
     ({team, kind, isAttackAttempt, result}) =>
@@ -116,8 +103,7 @@ function buildTrailShortcut({rally, analysis}: LatestRally): TrailShortcut {
   if (tagIndex >= 0) {
     return {type: 'tag', targetIndex: tagIndex};
   }
-  const touch =
-    analysis.touches[findSentFreeTargetIndex(rally, analysis) ?? -1];
+  const touch = analysis.touches[findFreeBallTargetIndex(analysis) ?? -1];
   return {
     type: 'sentFree',
     isEnabled: touch !== undefined,
@@ -125,7 +111,8 @@ function buildTrailShortcut({rally, analysis}: LatestRally): TrailShortcut {
   };
 }
 
-export function buildRallyView(latest: LatestRally | null): RallyView {
+/** `latest` is the open rally, or else the last finished one. */
+export function buildRallyView(latest: RallyAnalysis | null): RallyView {
   if (latest === null) {
     return EMPTY_RALLY_VIEW;
   }

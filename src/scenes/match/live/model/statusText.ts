@@ -1,11 +1,10 @@
+import type {RallyAnalysis} from 'types/analysis';
 import type {SetState} from 'types/state';
 import type {MatchNames} from 'formatting/logEntries';
 import {formatPlayerId} from 'formatting/names';
 import {describeRally} from 'formatting/rallies';
 import {translate} from 'i18n';
 import {getServerId} from 'rules/libero';
-
-import type {LatestRally} from './rallyView';
 
 function hasJustChangedSides({entries}: SetState): boolean {
   const lastEntry = entries.at(-1);
@@ -15,7 +14,7 @@ function hasJustChangedSides({entries}: SetState): boolean {
 /** The last rally in words, unless something has happened since that the recorder should see confirmed. */
 function describeLastEvent(
   {log, current}: SetState,
-  latest: LatestRally | null,
+  latest: RallyAnalysis | null,
   endingsOnly: boolean,
   {playersById, teamNames}: MatchNames,
 ): string {
@@ -34,7 +33,7 @@ function describeLastEvent(
       });
   }
   if (latest && latest.rally.outcome !== null) {
-    return describeRally(latest.rally, latest.analysis, playersById);
+    return describeRally(latest, playersById);
   }
   if (endingsOnly) {
     return translate('live.status.endingsOnly');
@@ -52,7 +51,7 @@ function describeLastEvent(
 /** A side change is announced, because the scores trade places with it. */
 export function describeStatus(
   set: SetState,
-  latest: LatestRally | null,
+  latest: RallyAnalysis | null,
   endingsOnly: boolean,
   names: MatchNames,
 ): string {

@@ -44,7 +44,7 @@ export function TouchDialog({
           <TouchFields
             rally={rally}
             touch={touch}
-            isRatable={targetIndex === findRatingTargetIndex(rally, analysis)}
+            isRatable={targetIndex === findRatingTargetIndex(analysis)}
             playerIds={listAvailablePlayerIds(snapshot, position.set.log)}
             playersById={match.playersById}
             onChange={changeTouch}

@@ -29,7 +29,7 @@ export function TouchRow({
   const {rally, analysis, removeTouch} = viewModel.draft;
   const {touchIndex, team, kind} = touch;
   const name = formatTouchName(touch, viewModel.match.playersById);
-  const isRatable = targetIndex === findRatingTargetIndex(rally, analysis);
+  const isRatable = targetIndex === findRatingTargetIndex(analysis);
   const facts = formatTouchFacts(rally, touch, isRatable);
   return (
     <View style={styles.row}>
