@@ -44,6 +44,11 @@ body,
   -webkit-tap-highlight-color: transparent;
 }
 
+/* A pad is one surface, so capturing its pointer retargets no event. */
+[data-pad-button] > * {
+  pointer-events: none;
+}
+
 [data-pad-button='pressed']:not([aria-disabled='true']) {
   opacity: 0.6;
 }

@@ -1,9 +1,21 @@
-import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type Context,
+  type ReactElement,
+} from 'react';
+import {ScrollView, View} from 'react-native';
 
 import type {PadButtonProps} from 'services/views';
 
-import {listenForPresses} from './padPresses';
+import {disableBrowserGestures, listenForPresses} from './padPresses';
+
+/** Null outside a `ScrollView`. React Native's default typings omit it. */
+const ScrollViewContext = (
+  ScrollView as unknown as {Context: Context<object | null>}
+).Context;
 
 /**
  * Like the native button, this takes a tap while other pads are held, and dims without a render (see page.css).
@@ -19,6 +31,7 @@ export function PadButton({
   children,
 }: PadButtonProps): ReactElement {
   const viewRef = useRef<View & HTMLElement>(null);
+  const isInScrollView = useContext(ScrollViewContext) !== null;
   const handlePress = useEffectEvent(() => {
     if (!disabled) {
       onPress();
@@ -28,9 +41,12 @@ export function PadButton({
     const listeners = new AbortController();
     if (viewRef.current) {
       listenForPresses(viewRef.current, () => handlePress(), listeners.signal);
+      if (!isInScrollView) {
+        disableBrowserGestures(viewRef.current, listeners.signal);
+      }
     }
     return () => listeners.abort();
-  }, []);
+  }, [isInScrollView]);
   return (
     <View
       ref={viewRef}

@@ -55,3 +55,16 @@ export function listenForPresses(
     }
   });
 }
+
+/**
+ * The browser otherwise recognizes each tap a second time, with a hit test for each
+ * gesture event. This also stops a scroll that starts on `element`.
+ */
+export function disableBrowserGestures(
+  element: HTMLElement,
+  signal: AbortSignal,
+): void {
+  element.addEventListener('touchstart', event => event.preventDefault(), {
+    signal,
+  });
+}
