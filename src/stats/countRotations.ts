@@ -3,7 +3,7 @@ import type {RallyAnalysis} from 'types/analysis';
 import {findTransitionIndex} from './firstBall';
 import {createRotationCounts, type RotationCounts, type Totals} from './totals';
 
-/** A Team kill with no taps is not known to be a first ball. */
+/** For a rally on their serve. A Team kill with no taps is not known to be a first ball. */
 function isFirstBallKill({cause, touches}: RallyAnalysis): boolean {
   if (cause !== 'kill') {
     return false;

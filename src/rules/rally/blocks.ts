@@ -45,7 +45,7 @@ function countPossibleBlockers(
   return blockerIds.length;
 }
 
-/** Index of the first tap of the block that won the rally. Without one it is past the last tap. */
+/** Index of the first tap of the block that won the rally. Without one it is `rally.touches.length`. */
 export function findWinningBlockIndex(
   rally: Rally,
   context: RallyContext,
