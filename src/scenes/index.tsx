@@ -11,6 +11,7 @@ import * as lazyScenes from './lazyScenes';
 import {LiveScene} from './match/live';
 import type {RouteParams} from './routes';
 import {renderSceneFrame} from './shared/SceneFrame';
+import {useLiveBounceGuard} from './useLiveBounceGuard';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -20,10 +21,12 @@ export function Navigator({
 }: {
   initialState: InitialState;
 }): ReactElement {
+  const handleStateChange = useLiveBounceGuard(initialState);
   return (
     <NavigationContainer
       theme={DarkTheme}
       initialState={initialState}
+      onStateChange={handleStateChange}
       documentTitle={{enabled: false}}>
       <Stack.Navigator
         screenOptions={{headerShown: false}}

@@ -89,3 +89,25 @@ test('a second tap does not edit the touch that the first selected', async ({
   await pressButtons(page, 'Done');
   await expectTrail(page, ['5 serve', 'Opp attack']);
 });
+
+test('a second tap does not reach Live from a scene that closed', async ({
+  page,
+}) => {
+  await pressButtons(page, 'Timeout', 'Our timeout');
+  await tapInSuccession(
+    page,
+    getButton(page, 'Back to match'),
+    getButton(page, 'Opponent'),
+  );
+  await expectNoRecordedTouch(page);
+});
+
+test('a second tap does not reach the scene that Live opened', async ({
+  page,
+}) => {
+  // The first visit loads the scene, which a paused clock would prevent.
+  await pressButtons(page, 'Sub', 'Back');
+  await tapInSuccession(page, getButton(page, 'Sub'), getButton(page, 'Back'));
+  await getButton(page, 'Back').click({trial: true});
+  await expect(getButton(page, 'Opponent')).toBeHidden();
+});
