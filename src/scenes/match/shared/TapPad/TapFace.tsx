@@ -3,7 +3,7 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {BUTTON_TONES, type ButtonTone} from 'components/Button/styles';
 
-import {useGuidedControl} from './guide';
+import {useIsGuideTarget} from './guide';
 import {GUIDE_HIGHLIGHT, useStyles} from './styles';
 
 interface TapFaceProps extends PropsWithChildren {
@@ -22,7 +22,7 @@ export function TapFace({
   children,
 }: TapFaceProps): ReactElement {
   const styles = useStyles();
-  const {isTarget} = useGuidedControl(controlId);
+  const isTarget = useIsGuideTarget(controlId);
   return (
     <View
       style={[

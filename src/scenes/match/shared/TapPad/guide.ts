@@ -8,21 +8,6 @@ export interface TapGuide {
 
 export const TapGuideContext = createContext<TapGuide | null>(null);
 
-interface GuidedControl {
-  isTarget: boolean;
-  runGuided: (handlePress: () => void) => void;
-}
-
-export function useGuidedControl(controlId: string): GuidedControl {
-  const guide = useContext(TapGuideContext);
-  const isTarget = guide?.targetId === controlId;
-  return {
-    isTarget,
-    runGuided(handlePress) {
-      if (guide === null || isTarget) {
-        handlePress();
-        guide?.onTargetPressed();
-      }
-    },
-  };
+export function useIsGuideTarget(controlId: string): boolean {
+  return useContext(TapGuideContext)?.targetId === controlId;
 }

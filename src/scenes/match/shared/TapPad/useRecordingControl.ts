@@ -2,7 +2,7 @@ import {useContext} from 'react';
 
 import {PageActivityContext} from 'components/Screen/pageActivity';
 
-import {useGuidedControl} from './guide';
+import {TapGuideContext, useIsGuideTarget} from './guide';
 
 interface RecordingControl {
   isTarget: boolean;
@@ -12,13 +12,15 @@ interface RecordingControl {
 
 export function useRecordingControl(controlId: string): RecordingControl {
   const isPageActive = useContext(PageActivityContext);
-  const {isTarget, runGuided} = useGuidedControl(controlId);
+  const guide = useContext(TapGuideContext);
+  const isTarget = useIsGuideTarget(controlId);
   return {
     isTarget,
     runPress(handlePress) {
       // Hit testing happens on touch start, so a press that began before the page was covered still arrives.
-      if (isPageActive()) {
-        runGuided(handlePress);
+      if (isPageActive() && (guide === null || isTarget)) {
+        handlePress();
+        guide?.onTargetPressed();
       }
     },
   };
