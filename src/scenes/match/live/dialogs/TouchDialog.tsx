@@ -28,14 +28,8 @@ export function TouchDialog({
   const styles = useStyles();
   const {playersById, onEditTouch} = useBoard();
   const activateBounceGuard = useContext(BounceGuardContext);
-  const {
-    rally,
-    analysis,
-    playerIds,
-    taggedNumbers,
-    onChangeTouch,
-    onRemoveTouch,
-  } = useTouchDialogViewModel(targetIndex);
+  const {analysis, playerIds, taggedNumbers, onChangeTouch, onRemoveTouch} =
+    useTouchDialogViewModel(targetIndex);
   const touch = analysis.touches[targetIndex];
   const touchIndex = touch?.touchIndex ?? null;
   const selectTouch = (index: number): void => {
@@ -86,7 +80,7 @@ export function TouchDialog({
       )}
       {touch && (
         <TouchFields
-          rally={rally}
+          rally={analysis.rally}
           touch={touch}
           isRatable={findRatingTargetIndex(analysis) === targetIndex}
           playerIds={playerIds}

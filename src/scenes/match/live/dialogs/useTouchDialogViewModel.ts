@@ -2,7 +2,6 @@ import {useState} from 'react';
 
 import type {RallyAnalysis} from 'types/analysis';
 import type {MatchLog} from 'types/match';
-import type {Rally} from 'types/rally';
 import type {MatchState} from 'types/state';
 import {useMatchState} from 'context/match';
 import {listAvailablePlayerIds} from 'rules/availablePlayers';
@@ -14,7 +13,6 @@ import {useBoard} from 'scenes/match/live/board/context';
 import {getLastSet} from 'scenes/match/live/model/liveView';
 
 interface EditedRally {
-  rally: Rally;
   analysis: RallyAnalysis;
   playerIds: string[];
 }
@@ -42,7 +40,6 @@ function getEditedRally(state: MatchState): EditedRally {
     throw new Error(`Set index=${set.log.index} has no rally to edit`);
   }
   return {
-    rally: entry.event,
     analysis: analyzeRallyEntry(entry, set.log, state.log.match.rules),
     playerIds: listAvailablePlayerIds(entry.before, set.log),
   };
@@ -59,7 +56,7 @@ export function useTouchDialogViewModel(
     ...editedRally,
     taggedNumbers,
     onRemoveTouch(touchIndex) {
-      const rally = removeTouch(editedRally.rally, touchIndex);
+      const rally = removeTouch(editedRally.analysis.rally, touchIndex);
       controller.dispatch(
         rally.outcome === null && rally.touches.length === 0
           ? {type: 'deleteEvent', eventId: rally.id}
@@ -71,7 +68,7 @@ export function useTouchDialogViewModel(
         editedRally.analysis.touches[targetIndex]?.touchIndex ?? null;
       controller.dispatch({
         type: 'annotateTouch',
-        rallyId: editedRally.rally.id,
+        rallyId: editedRally.analysis.rally.id,
         targetIndex,
         changes,
       });

@@ -26,11 +26,11 @@ export function TouchRow({
   targetIndex,
 }: TouchRowProps): ReactElement {
   const styles = useStyles();
-  const {rally, analysis, removeTouch} = viewModel.draft;
+  const {analysis, removeTouch} = viewModel.draft;
   const {touchIndex, team, kind} = touch;
   const name = formatTouchName(touch, viewModel.match.playersById);
   const isRatable = targetIndex === findRatingTargetIndex(analysis);
-  const facts = formatTouchFacts(rally, touch, isRatable);
+  const facts = formatTouchFacts(touch, isRatable);
   return (
     <View style={styles.row}>
       <Touchable

@@ -1,6 +1,6 @@
 import type {ClassifiedTouch} from 'types/analysis';
 import type {PlayersById} from 'types/player';
-import {UNKNOWN_PLAYER_ID, type Rally, type Spot} from 'types/rally';
+import {UNKNOWN_PLAYER_ID, type Spot} from 'types/rally';
 import {formatPlayerId} from 'formatting/names';
 import {joinDetails} from 'formatting/details';
 import {translate} from 'i18n';
@@ -31,7 +31,6 @@ export function describeSpot(spot: Spot): string {
 
 /** "Rated 2" or "Kind set by hand · To zone 5". Empty when there is nothing to add to the name. */
 export function formatTouchFacts(
-  rally: Rally,
   touch: ClassifiedTouch,
   isRatable: boolean,
 ): string {
@@ -41,7 +40,7 @@ export function formatTouchFacts(
   const facts: string[] = [];
   if (touchIndex === null) {
     facts.push(translate('rallyLog.editor.facts.implied'));
-  } else if (touch.team === 'us' && rally.touches[touchIndex]?.override) {
+  } else if (touch.team === 'us' && tap.override) {
     facts.push(translate('rallyLog.editor.facts.overridden'));
   }
   if (isRatable && rating !== null) {

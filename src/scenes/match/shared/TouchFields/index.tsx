@@ -67,7 +67,7 @@ export function TouchFields({
               label: translate(`volleyball.kinds.${kind}`),
             })),
           ]}
-          value={rally.touches[touch.touchIndex]?.override}
+          value={touch.tap.override}
           onSelect={override => onChange({override})}
         />
       )}
