@@ -4,7 +4,7 @@ import {chromium, expect, test} from '@playwright/test';
 
 import {getChromiumLaunchOptions} from '../../dev/node/chromium';
 import {createRandom} from '../../dev/sample/random';
-import {getButton} from './support/app';
+import {getButton, getCenter} from './support/app';
 import {executeSql, interceptDatabase} from './support/database';
 import {expectScore, openLiveMatch} from './support/live';
 
@@ -63,8 +63,7 @@ async function readStoredTaps(page) {
 async function locateButtons(page) {
   const centers = {};
   for (const [tap, name] of Object.entries(BUTTON_NAMES)) {
-    const {x, y, width, height} = await getButton(page, name).boundingBox();
-    centers[tap] = [x + width / 2, y + height / 2];
+    centers[tap] = await getCenter(getButton(page, name));
   }
   return centers;
 }
@@ -93,7 +92,7 @@ async function tapUntilKilled(page, storedCount, random) {
     while (!isKilled) {
       const center = centers[getTap(counts.tappedCount)];
       counts.tappedCount += 1;
-      await page.mouse.click(...center);
+      await page.mouse.click(center.x, center.y);
       await delay(TAP_INTERVAL_MS);
     }
   } catch (error) {
